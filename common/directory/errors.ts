@@ -1,0 +1,3 @@
+import type {ErrorCatalog} from '../api/errorCatalog';
+
+export const directoryErrors = {} satisfies ErrorCatalog;

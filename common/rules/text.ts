@@ -1,0 +1,9 @@
+/** The one form in which text is stored and compared. */
+export function cleanText(text: string): string {
+  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+/** Length as people count it: in code points of the composed text. */
+export function textLength(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
