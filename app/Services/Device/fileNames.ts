@@ -1,0 +1,3 @@
+export function asJpegName(name: string): string {
+  return `${name.replace(/\.\w+$/, '')}.jpg`;
+}
