@@ -1,0 +1,99 @@
+import type {Lists} from '../Format/lists';
+import type {Reading, Term} from '../Query/terms';
+import type {RowTest} from '../Results/locations';
+import {NO_MATCH, Penalty} from './ranks';
+
+/** Why rows matched. */
+export interface Evidence {
+  reading: Reading;
+  /** The terms that the name holds. */
+  inName: Term[];
+  category?: number;
+  unit?: number;
+}
+
+export interface Match {
+  row: number;
+  rank: number;
+  evidence: Evidence;
+}
+
+/** Keeps the best rows offered. Among equals, the first offered wins. */
+export class Shortlist {
+  /** The best rank offered, even by a row that the filter refused. */
+  best: number = NO_MATCH;
+  /** Only a rank below this can still get in, so finders stop at it. */
+  bar: number = NO_MATCH;
+
+  private handicap = 0;
+  private ceiling: number = NO_MATCH;
+  private readonly byRow = new Map<number, Match>();
+  /** In order of rank. */
+  private readonly groups: {rank: number; matches: Match[]}[] = [];
+
+  constructor(
+    private readonly limit: number,
+    private readonly passes: RowTest | undefined,
+  ) {}
+
+  offer(row: number, offered: number, evidence: Evidence): void {
+    if (offered >= this.bar) return;
+    const rank = offered + this.handicap;
+    if (rank < this.best) this.best = rank;
+    const earlier = this.byRow.get(row);
+    if (earlier && earlier.rank <= rank) return;
+    if (this.passes && !this.passes(row, evidence.unit)) return;
+
+    if (earlier) {
+      const group = this.groupOf(earlier.rank);
+      group.splice(group.indexOf(earlier), 1);
+    }
+    const match = {row, rank, evidence};
+    this.byRow.set(row, match);
+    this.groupOf(rank).push(match);
+    if (this.byRow.size >= this.limit) this.setBar();
+  }
+
+  offerAll(rows: Lists, list: number, rank: number, evidence: Evidence): void {
+    const end = rows.start(list + 1);
+    for (let at = rows.start(list); at < end && rank < this.bar; at++) {
+      this.offer(rows.values.at(at), rank, evidence);
+    }
+  }
+
+  /** What `find` offers ranks as corrected, and must be below `ceiling`. */
+  withCorrection(ceiling: number, find: () => void): void {
+    this.handicap = Penalty.corrected;
+    this.ceiling = ceiling;
+    this.setBar();
+    find();
+    this.handicap = 0;
+    this.ceiling = NO_MATCH;
+    this.setBar();
+  }
+
+  matches(): Match[] {
+    return this.groups.flatMap(group => group.matches).slice(0, this.limit);
+  }
+
+  private groupOf(rank: number): Match[] {
+    let at = 0;
+    for (const group of this.groups) {
+      if (group.rank === rank) return group.matches;
+      if (group.rank < rank) at++;
+    }
+    const matches: Match[] = [];
+    this.groups.splice(at, 0, {rank, matches});
+    return matches;
+  }
+
+  private setBar(): void {
+    let count = 0;
+    const last = this.groups.find(
+      group => (count += group.matches.length) >= this.limit,
+    );
+    this.bar = last
+      ? Math.min(last.rank - this.handicap, this.ceiling)
+      : this.ceiling;
+  }
+}

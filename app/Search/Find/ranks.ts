@@ -1,0 +1,66 @@
+import {Accent} from '@sanh/common/rules/vietnamese';
+import {SPELLED_WITH_Y} from '../Query/words';
+
+/** A match's rank is its tier plus its penalties. The lowest comes first. */
+export const Tier = {
+  nameAsTyped: 0,
+  wholeName: 2,
+  respacedName: 4,
+  sameWords: 6,
+  startsWithWords: 8,
+  hasWords: 10,
+  unit: 12,
+  categoryName: 14,
+  categoryKeyword: 16,
+  startsWithBeginnings: 18,
+  hasBeginnings: 20,
+  inCategoryName: 22,
+  nameAndCategory: 24,
+  inCategoryKeyword: 26,
+  beginsCategoryName: 28,
+  beginsCategoryKeyword: 30,
+
+  // Loose matches follow all of the above, whatever their penalties.
+  respacedBeginning: 1000,
+  nameAndPartOfCategory: 2000,
+  scatteredInCategory: 2004,
+  unitBeginning: 3000,
+  insideName: 4000,
+} as const;
+
+export const Penalty = {
+  /** A bare word among accented ones, d for đ, or i for y. */
+  spelling: 1,
+  /** The word has the typed accents and more: `phô` for `phố`. */
+  missingAccent: 100,
+  corrected: 200,
+  /** The word lacks a typed accent: `giày` for `giấy`. */
+  otherAccent: 400,
+} as const;
+
+export const NO_MATCH = 10_000;
+
+const SPELLING = Accent.stroke | SPELLED_WITH_Y;
+
+/** For a term that is only the beginning of a word. */
+export function beginningPenalty(typed: number, written: number): number {
+  return typed & ~written & ~SPELLED_WITH_Y ? Penalty.otherAccent : 0;
+}
+
+export function wordPenalty(
+  typed: number,
+  written: number,
+  queryHasAccents: boolean,
+): number {
+  const differing = typed ^ written;
+  if (differing === 0) return 0;
+  if (!queryHasAccents) {
+    return differing & SPELLED_WITH_Y ? Penalty.spelling : 0;
+  }
+  return (
+    beginningPenalty(typed, written) ||
+    (typed & ~SPELLING && differing & ~SPELLING
+      ? Penalty.missingAccent
+      : Penalty.spelling)
+  );
+}

@@ -1,0 +1,22 @@
+import type {SearchIndex} from '../Format/layout';
+import {startingWith} from '../Format/texts';
+import type {Reading} from '../Query/terms';
+import {Tier} from './ranks';
+import type {Shortlist} from './Shortlist';
+
+/** `L2-03`, `l2 03` and `l203`. A code's beginning counts once it has a digit. */
+export function findByUnit(
+  index: SearchIndex,
+  reading: Reading,
+  list: Shortlist,
+): void {
+  if (Tier.unit >= list.bar) return;
+  const {joined} = reading;
+  const {start, end} = startingWith(index.unitKeys, joined);
+  for (let unit = start; unit < end; unit++) {
+    const isWhole = index.unitKeys.at(unit) === joined;
+    const rank = isWhole ? Tier.unit : Tier.unitBeginning;
+    if (rank >= list.bar || (!isWhole && !/\d/.test(joined))) return;
+    list.offerAll(index.rowsByUnit, unit, rank, {reading, inName: [], unit});
+  }
+}

@@ -1,0 +1,54 @@
+import {finish, inSlices, type Steps} from '../Build/steps';
+
+/** Raise it whenever the layout, or the way text becomes words, changes. */
+const FORMAT_VERSION = 1;
+
+const SIGNATURE = `sanh-index ${FORMAT_VERSION} `;
+const CHECKSUM_DIGITS = 8;
+const CONTENT_START = SIGNATURE.length + CHECKSUM_DIGITS;
+const CHARACTERS_PER_STEP = 20_000;
+
+/** A part of the saved string, which is read where it lies. */
+export interface Section {
+  saved: string;
+  start: number;
+  end: number;
+}
+
+/** An odd multiplier, 31, makes any one changed character change the sum. */
+function* checksum(text: string, from: number): Steps<string> {
+  let total = 0;
+  yield* inSlices(text.length - from, CHARACTERS_PER_STEP, (start, end) => {
+    let sum = total;
+    for (let at = from + start; at < from + end; at++) {
+      sum = ((sum << 5) - sum + text.charCodeAt(at)) | 0;
+    }
+    total = sum;
+  });
+  return (total >>> 0).toString(16).padStart(CHECKSUM_DIGITS, '0');
+}
+
+/** `sanh-index <version> <checksum> <length>,<length>…;<sections>` */
+export function* seal(sections: string[]): Steps<string> {
+  const lengths = sections.map(section => section.length).join();
+  const content = [` ${lengths};`, ...sections].join('');
+  return [SIGNATURE, yield* checksum(content, 0), content].join('');
+}
+
+/** Nothing for another version, or for a string of the wrong length. */
+export function unseal(saved: string): Section[] | undefined {
+  if (!saved.startsWith(SIGNATURE)) return undefined;
+  let end = saved.indexOf(';') + 1;
+  const lengths = saved.slice(CONTENT_START, end - 1).split(',');
+  const sections = lengths.map(length => {
+    const start = end;
+    end += Math.abs(Number(length));
+    return {saved, start, end};
+  });
+  return end === saved.length ? sections : undefined;
+}
+
+/** Reads every character, so ask after the first results are on screen. */
+export function isIntact(saved: string): boolean {
+  return saved.startsWith(SIGNATURE + finish(checksum(saved, CONTENT_START)));
+}

@@ -1,0 +1,35 @@
+import {firstAbove, type Numbers} from './numbers';
+
+/** Lists of numbers, laid end to end in one column. */
+export interface Lists {
+  values: Numbers;
+  /** Where a list starts in `values`, and so where the one before it ends. */
+  start: (list: number) => number;
+}
+
+export function readLists({at}: Numbers, values: Numbers): Lists {
+  const {length} = values;
+  return {
+    values,
+    // Kept within the column, so that no damage can make a loop endless.
+    start: list => {
+      const start = at(list);
+      return start >= 0 && start < length ? start : length;
+    },
+  };
+}
+
+export function listAt({start, values}: Lists, list: number): number[] {
+  const items = [];
+  for (let at = start(list), end = start(list + 1); at < end; at++) {
+    items.push(values.at(at));
+  }
+  return items;
+}
+
+/** For lists in ascending order. */
+export function listHas(lists: Lists, list: number, value: number): boolean {
+  const start = lists.start(list);
+  const above = firstAbove(lists.values, value, start, lists.start(list + 1));
+  return above > start && lists.values.at(above - 1) === value;
+}
