@@ -20,6 +20,7 @@ export const byteLimits = {
   import: 20 * MEGABYTE,
 } as const;
 
+export const MAX_PHOTO_SIDE = 1600;
 export const MAX_IMAGE_PIXELS = 40_000_000;
 export const MAX_IMPORT_ROWS = 200_000;
 export const MAX_VND = 10 ** 13;

@@ -7,3 +7,11 @@ export function cleanText(text: string): string {
 export function textLength(text: string): number {
   return Array.from(cleanText(text)).length;
 }
+
+/** At most `length` characters, ending in an ellipsis if any were cut. */
+export function excerpt(text: string, length: number): string {
+  const characters = Array.from(text);
+  return characters.length > length
+    ? `${characters.slice(0, length - 1).join('')}…`
+    : text;
+}

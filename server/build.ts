@@ -1,0 +1,17 @@
+import {build} from 'esbuild';
+import manifest from './package.json' with {type: 'json'};
+
+// common/ is TypeScript, so it is compiled in; libraries load from node_modules.
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: Object.keys(manifest.dependencies).filter(
+    name => name !== '@sanh/common',
+  ),
+  logLevel: 'info',
+});

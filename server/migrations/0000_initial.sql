@@ -1,0 +1,232 @@
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"access_hash" text NOT NULL,
+	"access_expires_at" timestamp (3) with time zone NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"last_active_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_ins_access_hash" UNIQUE("access_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "operator" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"legal_name" text NOT NULL,
+	"tax_code" text NOT NULL,
+	"address" text NOT NULL,
+	"representative" text NOT NULL,
+	"representative_title" text NOT NULL,
+	"phone" text,
+	"email" text
+);
+--> statement-breakpoint
+CREATE TABLE "tenants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"legal_name" text NOT NULL,
+	"tax_code" text NOT NULL,
+	"address" text NOT NULL,
+	"representative" text NOT NULL,
+	"representative_title" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"center_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"auth_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL,
+	"tenant_id" uuid,
+	"center_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"language" text DEFAULT 'vi' NOT NULL,
+	"muted_topics" text[] DEFAULT '{}' NOT NULL,
+	"password_hash" text,
+	"code_method" text,
+	"phone" text,
+	"sealed_totp_secret" "bytea",
+	"last_totp_step" integer DEFAULT 0 NOT NULL,
+	"disabled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "only_tenant_users_have_a_tenant" CHECK (("users"."role" = 'tenant') = ("users"."tenant_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "brands" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"approved" jsonb,
+	"proposed" jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"review_status" text DEFAULT 'pending' NOT NULL,
+	"review_note" text,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"parent_id" uuid,
+	"name_vi" text NOT NULL,
+	"name_en" text NOT NULL,
+	"keywords_vi" text[] DEFAULT '{}' NOT NULL,
+	"keywords_en" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "categories_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "centers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"special_hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "centers_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "floors" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"center_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"plan_file_id" uuid,
+	"width" integer DEFAULT 1600 NOT NULL,
+	"height" integer DEFAULT 1200 NOT NULL,
+	CONSTRAINT "floors_label" UNIQUE("center_id","label")
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"center_id" uuid NOT NULL,
+	"floor_id" uuid NOT NULL,
+	"unit_code" text NOT NULL,
+	"name" text NOT NULL,
+	"category_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"pin_x" double precision,
+	"pin_y" double precision,
+	"is_service" boolean DEFAULT false NOT NULL,
+	"tenant_id" uuid,
+	"brand_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"center_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "units_center_id_code_pk" PRIMARY KEY("center_id","code")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"once_key" text,
+	"topic" text NOT NULL,
+	"link" jsonb NOT NULL,
+	"title_vi" text NOT NULL,
+	"title_en" text NOT NULL,
+	"body_vi" text NOT NULL,
+	"body_en" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_once" UNIQUE("once_key","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
+	"unit_code" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"terminated_on" date,
+	"area_hundredths" integer NOT NULL,
+	"base_rent_per_m_2" bigint NOT NULL,
+	"service_charge_per_m_2" bigint NOT NULL,
+	"deposit_vnd" bigint NOT NULL,
+	"clauses" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"content" "bytea",
+	"queued_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"width" integer,
+	"height" integer,
+	"uploader_id" uuid,
+	"owner_type" text,
+	"owner_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed_content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"action" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"details" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"feed" text NOT NULL,
+	"position" bigint NOT NULL,
+	CONSTRAINT "changes_kind_record_id_pk" PRIMARY KEY("kind","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "encryption_keys" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feeds" (
+	"name" text PRIMARY KEY NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brands" ADD CONSTRAINT "brands_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "floors" ADD CONSTRAINT "floors_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "floors" ADD CONSTRAINT "floors_plan_file_id_files_id_fk" FOREIGN KEY ("plan_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_floor_id_floors_id_fk" FOREIGN KEY ("floor_id") REFERENCES "public"."floors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_center_id_unit_code_units_center_id_code_fk" FOREIGN KEY ("center_id","unit_code") REFERENCES "public"."units"("center_id","code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leases" ADD CONSTRAINT "leases_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leases" ADD CONSTRAINT "leases_center_id_unit_code_units_center_id_code_fk" FOREIGN KEY ("center_id","unit_code") REFERENCES "public"."units"("center_id","code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> statement-breakpoint
+CREATE INDEX "stores_center_id_unit_code_index" ON "stores" USING btree ("center_id","unit_code");--> statement-breakpoint
+CREATE INDEX "stores_brand_id_index" ON "stores" USING btree ("brand_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "leases_created_at_id_index" ON "leases" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "leases_tenant_id_created_at_id_index" ON "leases" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "leases_center_id_created_at_id_index" ON "leases" USING btree ("center_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "deliveries_expires_at_index" ON "deliveries" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "files_created_at_index" ON "files" USING btree ("created_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "audit_log_entity_id_at_id_index" ON "audit_log" USING btree ("entity_id","at","id");--> statement-breakpoint
+CREATE INDEX "changes_feed_position_index" ON "changes" USING btree ("feed","position");

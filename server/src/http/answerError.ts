@@ -1,0 +1,26 @@
+import type {ErrorRequestHandler} from 'express';
+import {isConnectionLoss} from '../platform/database/sqlErrors';
+import {ApiError} from '../platform/errors';
+
+function asApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+
+  // Express and its body parser mark the requests that they refuse.
+  const status =
+    error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 413) return new ApiError('too_large');
+  if (status < 500) return new ApiError('invalid_input');
+  return new ApiError(isConnectionLoss(error) ? 'unavailable' : 'internal');
+}
+
+export const answerError: ErrorRequestHandler = (
+  err: unknown,
+  request,
+  response,
+  _next,
+) => {
+  const {status, body} = asApiError(err);
+  if (status >= 500) request.log.error({err}, 'A request failed');
+  if (status === 429) response.set('retry-after', '60');
+  response.status(status).json(body);
+};

@@ -1,0 +1,70 @@
+import {sql} from 'drizzle-orm';
+import {
+  Logger,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
+import type {Context} from './context';
+
+/**
+ * Work on one record, done after commit and retried with backoff while it
+ * throws. It may run twice. The queue holds only the record's id.
+ */
+export interface Job {
+  name: string;
+  run: (ctx: Context, recordId: string) => Promise<void>;
+}
+
+/** Brings stored state in line with the date; safe to run late, twice or at once. */
+export type DailyStep = (ctx: Context) => Promise<void>;
+
+/** Call it in the transaction that writes the record. */
+export async function enqueue(
+  {db}: Context,
+  {name}: Job,
+  recordId: string,
+): Promise<void> {
+  await db.execute(
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(recordId)}::json, job_key => ${`${name}:${recordId}`})`,
+  );
+}
+
+export function queueOptions({pool, log}: Context): RunnerOptions {
+  const levels = {
+    error: 'error',
+    warning: 'warn',
+    info: 'debug',
+    debug: 'debug',
+  } as const;
+  return {
+    pgPool: pool,
+    logger: new Logger(() => (level, message) => log[levels[level]](message)),
+  };
+}
+
+export function startJobs(
+  ctx: Context,
+  jobs: readonly Job[],
+  daily: DailyStep,
+): Promise<Runner> {
+  const asTask = (job: Job): [string, Task] => [
+    job.name,
+    recordId =>
+      job.run(ctx, String(recordId)).catch((err: unknown) => {
+        // The queue logs and stores what is thrown, which could quote private data.
+        ctx.log.warn({err, job: job.name}, 'A job failed');
+        throw new Error('See the log');
+      }),
+  ];
+  return run({
+    ...queueOptions(ctx),
+    concurrency: 4,
+    noHandleSignals: true,
+    crontab: `${ctx.settings.DAILY_JOB_CRON} daily ?max=3`,
+    taskList: Object.fromEntries(
+      [...jobs, {name: 'daily', run: daily}].map(asTask),
+    ),
+  });
+}

@@ -1,0 +1,51 @@
+import {eq, sql, type Column, type SQL} from 'drizzle-orm';
+import type {Viewer} from './context';
+import {isAnyOf} from './database/columns';
+import {ApiError} from './errors';
+
+/** Whose a private record is. Without a tenant it is for management alone. */
+export interface Ownership<Id = string> {
+  centerId: Id;
+  tenantId?: Id | null;
+}
+
+type Scoped = Pick<Viewer, 'role' | 'tenantId' | 'centerIds'>;
+
+type Scope = 'everything' | {by: keyof Ownership; ids: readonly string[]};
+
+/** The one statement of who sees which private records. */
+function scopeOf({role, tenantId, centerIds}: Scoped): Scope {
+  switch (role) {
+    case 'executive':
+      return 'everything';
+    case 'staff':
+      return {by: 'centerId', ids: centerIds};
+    case 'tenant':
+      return {by: 'tenantId', ids: tenantId ? [tenantId] : []};
+    case 'stakeholder':
+      return {by: 'centerId', ids: []};
+  }
+}
+
+/** For a query: `where(inScope(viewer, leases))`. Never undefined. */
+export function inScope(viewer: Scoped, table: Ownership<Column>): SQL {
+  const scope = scopeOf(viewer);
+  if (scope === 'everything') return sql`true`;
+  const column = table[scope.by];
+  if (!column || scope.ids.length === 0) return sql`false`;
+  // Only equality lets PostgreSQL read a page in index order.
+  return scope.ids.length === 1
+    ? eq(column, scope.ids[0])
+    : isAnyOf(column, scope.ids);
+}
+
+export function canSee(viewer: Scoped, record: Ownership): boolean {
+  const scope = scopeOf(viewer);
+  return (
+    scope === 'everything' || scope.ids.some(id => id === record[scope.by])
+  );
+}
+
+export function requireScope(viewer: Scoped, record: Ownership): void {
+  if (!canSee(viewer, record)) throw new ApiError('not_found');
+}
