@@ -1,0 +1,21 @@
+import type {Context} from '@sanh/server/platform/context';
+import {transact} from '@sanh/server/platform/database/transaction';
+import {deliveries} from '@sanh/server/platform/delivery/tables';
+import {createStage} from './stage';
+
+/**
+ * Fills an empty database, all or nothing. `directoryFolder` holds three CSVs
+ * to load in place of the demo's own directory.
+ */
+export async function loadDemo(
+  ctx: Context,
+  directoryFolder?: string,
+): Promise<void> {
+  await transact(ctx, async tx => {
+    const stage = createStage(tx);
+    stage.daysAgo(1200);
+
+    // Mail about the demo's past would only bury the mail that matters now.
+    await tx.db.delete(deliveries);
+  });
+}
