@@ -34,3 +34,14 @@ export const user = z.object({
   mutedTopics: z.array(notificationTopic),
 });
 export type User = z.infer<typeof user>;
+
+export const issuedCode = z.object({
+  method: codeMethod,
+  expiresAt: z.iso.datetime(),
+  sentTo: z
+    .string()
+    .nullable()
+    .describe('The address, or the end of the phone number. Null for TOTP.'),
+  deliveryId: z.uuid().nullable(),
+});
+export type IssuedCode = z.infer<typeof issuedCode>;

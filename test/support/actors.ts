@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {MINUTE} from '@sanh/common/rules/dates';
+import {hashPassword} from '@sanh/server/accounts/passwords/hashing';
+import {sealTotpKey} from '@sanh/server/accounts/secondFactor/totp';
 import {startSignIn} from '@sanh/server/accounts/sessions/signIns';
 import {users} from '@sanh/server/accounts/tables';
+import {newId} from '@sanh/server/platform/database/columns';
+import {Secret} from 'otpauth';
 import {callsTo} from './testServer';
 
 /** A user who can call the API, and signs in again whenever the clock has jumped. */
@@ -20,18 +24,28 @@ export function actAs(server, user) {
   return {...user, session, ...callsTo(server.url, headers)};
 }
 
+const password = 'mật khẩu thử nghiệm';
+let passwordHash;
+
+/** An enrolled user, whose `password` and `totpSecret` the test may read. */
 export async function addUser(server, role, fields = {}) {
+  const id = fields.id ?? newId();
+  const totpSecret = new Secret().base32;
+  passwordHash ??= hashPassword(password);
   const [user] = await server.ctx.db
     .insert(users)
     .values({
+      id,
       role,
       displayName: 'Nguyễn Thị Đặng',
       email: `${role}.${randomUUID().slice(0, 8)}@sanh.example`,
       language: 'en',
+      passwordHash: await passwordHash,
       codeMethod: 'totp',
+      sealedTotpSecret: sealTotpKey(server.ctx, id, totpSecret),
       createdAt: server.clock.now(),
       ...fields,
     })
     .returning();
-  return actAs(server, user);
+  return actAs(server, {...user, password, totpSecret});
 }

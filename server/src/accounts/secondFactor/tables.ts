@@ -1,0 +1,18 @@
+import {pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {bytes, instant} from '../../platform/database/columns';
+import {users} from '../tables';
+
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    /** The one act that the code confirms. */
+    boundTo: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Sealed, since a hash of six digits hides nothing. Null for TOTP. */
+    sealedCode: bytes(),
+    expiresAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.boundTo, table.userId]})],
+);
