@@ -1,0 +1,5 @@
+import type {brands as en} from '../en/brands';
+
+export const brands: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type {directory as en} from '../en/directory';
+
+export const directory: typeof en = {
+  errors: {},
+};

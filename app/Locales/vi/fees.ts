@@ -1,0 +1,5 @@
+import type {fees as en} from '../en/fees';
+
+export const fees: typeof en = {
+  errors: {},
+};

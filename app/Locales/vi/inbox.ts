@@ -1,0 +1,5 @@
+import type {inbox as en} from '../en/inbox';
+
+export const inbox: typeof en = {
+  errors: {},
+};

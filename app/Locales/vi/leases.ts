@@ -1,0 +1,5 @@
+import type {leases as en} from '../en/leases';
+
+export const leases: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type {requests as en} from '../en/requests';
+
+export const requests: typeof en = {
+  errors: {},
+};
