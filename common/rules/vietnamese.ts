@@ -67,13 +67,13 @@ function takeApart(character: string): Letter {
 }
 
 // `normalize` is slow on a phone, so each character is taken apart only once.
-const letters = new Map<string, Letter>();
+const knownLetters = new Map<string, Letter>();
 
 export function letterOf(character: string): Letter {
-  let letter = letters.get(character);
+  let letter = knownLetters.get(character);
   if (!letter) {
     letter = takeApart(character);
-    letters.set(character, letter);
+    knownLetters.set(character, letter);
   }
   return letter;
 }
@@ -83,6 +83,17 @@ export function fold(text: string): string {
   return text
     .replace(NOT_ASCII, character => letterOf(character).base)
     .toLowerCase();
+}
+
+const ONSET = '[bdhlmrsvx]|[ckp]h?|g[hi]?|n(?:gh?|h)?|t[hr]?|qu?';
+const VOWELS =
+  'a[iouy]?|e[ou]?|i[au]?|[iy]eu?|o(?:a[iy]?|[ei])?|u(?:ay?|o[iu]?|y[ae]?|[eiu])?|y';
+const CODA = '[mpt]|ch?|n[gh]?';
+const SYLLABLE = new RegExp(`^(?:${ONSET})?(?:(?:${VOWELS})(?:${CODA})?)?$`);
+
+/** Whether folded letters have the shape of a syllable, or of its beginning. */
+export function isSyllable(letters: string): boolean {
+  return SYLLABLE.test(letters);
 }
 
 /** The u of `qu` and the i of `gi` belong to the consonant. */

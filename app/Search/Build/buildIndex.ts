@@ -1,64 +1,73 @@
-import {compareVietnamese} from '@sanh/common/rules/vietnamese';
+import {alphabetKey, compareVietnamese} from '@sanh/common/rules/vietnamese';
 import {restoreIndex, writeIndex, type SearchIndex} from '../Format/layout';
 import type {IndexSource} from '../models';
-import {readCategories} from './categories';
-import {flatten} from './postings';
-import {alphabeticalOrder, byName, linkLocations, linkWords} from './rows';
+import {lineagesOf, readPhrases} from './categories';
+import {flatten, placesOf} from './grouping';
+import {buildLocations} from './locations';
 import {finish, forEach, sortByKey, type Steps} from './steps';
-import {groupStores} from './stores';
-import {createVocabulary} from './vocabulary';
+import {readStores} from './stores';
+import {buildWordTable, createVocabulary} from './vocabulary';
 
-function notePositions(sorted: {position: number}[]): Steps<void> {
-  return forEach(sorted, (entry, position) => (entry.position = position));
+function byName(a: {name: string}, b: {name: string}): number {
+  return compareVietnamese(a.name, b.name);
+}
+
+function* alphabeticalOrder(rows: {name: string}[]): Steps<number[]> {
+  const keyed: {key: string; name: string; row: number}[] = [];
+  yield* forEach(rows, ({name}, row) =>
+    keyed.push({key: alphabetKey(name), name, row}),
+  );
+  return (yield* sortByKey(keyed, byName)).map(({row}) => row);
 }
 
 /** The order of the source's records makes no difference to any answer. */
 export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
   const centers = source.centers.slice().sort((a, b) => (a.id < b.id ? -1 : 1));
+  const categories = source.categories
+    .slice()
+    .sort((a, b) => (a.code < b.code ? -1 : 1));
   const floorIds = centers.flatMap(({floors}) => floors.map(({id}) => id));
+  const categoryIds = categories.map(({id}) => id);
+  const lineages = lineagesOf(categories);
+
   const vocabulary = createVocabulary();
-  const categories = yield* readCategories(source.categories, vocabulary);
-  const grouped = yield* groupStores(
+  const phrases = yield* readPhrases(categories, vocabulary);
+  const stores = yield* readStores(
     source.stores,
     floorIds,
-    categories,
+    categoryIds,
     vocabulary,
   );
-
-  const rows = yield* sortByKey(grouped.rows, byName);
-  const words = yield* sortByKey(vocabulary.entries);
-  const units = yield* sortByKey(grouped.units, (a, b) =>
-    compareVietnamese(a.code, b.code),
+  const categoriesByProfile = stores.profiles.map(
+    profile => profile.categories,
   );
-  yield* notePositions(words);
-  yield* notePositions(units);
-  const rowWords = yield* linkWords(rows);
-  const rowLocations = yield* linkLocations(rows);
+
+  const rows = yield* sortByKey(stores.rows, byName);
+  const units = yield* sortByKey(stores.units, byName);
+  const words = yield* sortByKey(vocabulary.words);
+  const wordPlaces = placesOf(words);
+  const locations = yield* buildLocations(stores.columns, {
+    rowPlaces: placesOf(rows),
+    unitPlaces: placesOf(units),
+    categoriesByProfile,
+    lineages,
+  });
 
   const saved = yield* writeIndex({
+    ...locations,
     words: {texts: words.map(word => word.key)},
-    rowsByFirstWord: yield* flatten(words, word => word.firstIn),
-    rowsByLaterWord: yield* flatten(words, word => word.laterIn),
-    categoriesByWord: yield* flatten(words, word => word.categories),
-    categoryAccents: words.flatMap(word => word.categoryAccents),
     keys: {texts: rows.map(row => row.key)},
     names: {texts: rows.map(row => row.name)},
+    nameWords: yield* buildWordTable(rows, wordPlaces),
     alphabetical: yield* alphabeticalOrder(rows),
-    ...rowWords,
-    ...rowLocations,
     unitKeys: {texts: units.map(unit => unit.key)},
-    unitCodes: {texts: units.map(unit => unit.code)},
-    rowsByUnit: yield* flatten(units, unit => unit.rows),
-    categoriesByProfile: yield* flatten(
-      grouped.profiles,
-      profile => profile.categories,
-    ),
-    profileTraits: grouped.profiles.map(profile => profile.traits),
-    categoryIds: {texts: categories.map(category => category.id)},
-    categoryNames: {texts: categories.map(category => category.names)},
-    categoryKeywords: {texts: categories.map(category => category.keywords)},
-    lineages: yield* flatten(categories, category => category.lineage),
-    rowsByCategory: yield* flatten(categories, category => category.rows),
+    unitCodes: {texts: units.map(unit => unit.name)},
+    categoriesByProfile: flatten(categoriesByProfile),
+    profileTraits: stores.profiles.map(profile => profile.traits),
+    phraseWords: yield* buildWordTable(phrases, wordPlaces),
+    phraseCategories: phrases.map(phrase => phrase.category),
+    categoryIds: {texts: categoryIds},
+    lineages: flatten(lineages),
     centerIds: {texts: centers.map(center => center.id)},
     floorIds: {texts: floorIds},
     floorCenters: centers.flatMap(({floors}, at) => floors.map(() => at)),

@@ -2,33 +2,15 @@ import type {Category} from '@sanh/common/directory/models';
 import type {Steps} from './steps';
 import type {Spelling, Vocabulary} from './vocabulary';
 
-export interface CategoryEntry {
-  id: string;
-  names: string;
-  keywords: string;
-  /** Its own position, then its parent's, and so on up. */
-  lineage: number[];
-  rows: number[];
+interface Phrase {
+  category: number;
+  spellings: Spelling[];
 }
 
-function noteUse({entry, accents}: Spelling, category: number): void {
-  const {categories, categoryAccents} = entry;
-  for (let at = categories.length - 1; at >= 0; at--) {
-    if (categories[at] !== category) break;
-    if (categoryAccents[at] === accents) return;
-  }
-  categories.push(category);
-  categoryAccents.push(accents);
-}
-
-export function* readCategories(
-  source: readonly Category[],
-  vocabulary: Vocabulary,
-): Steps<CategoryEntry[]> {
-  const categories = source.slice().sort((a, b) => (a.code < b.code ? -1 : 1));
+/** By category: its own position, then its parent's, and so on up. */
+export function lineagesOf(categories: Category[]): number[][] {
   const positions = new Map(categories.map(({id}, at) => [id, at]));
-
-  function lineageOf(category: number): number[] {
+  return categories.map((_, category) => {
     const lineage: number[] = [];
     let next: number | undefined = category;
     while (next !== undefined && !lineage.includes(next)) {
@@ -36,31 +18,29 @@ export function* readCategories(
       next = positions.get(categories[next]?.parentId ?? '');
     }
     return lineage;
-  }
+  });
+}
 
-  function foldPhrases(phrases: string[], category: number): string {
-    const parts = ['|'];
-    phrases.forEach(phrase => {
-      vocabulary.read(phrase).forEach(spelling => {
-        noteUse(spelling, category);
-        parts.push(spelling.entry.key);
-      });
-      parts.push('|');
+/** From the shortest, which is the closest to any query that it holds. */
+export function* readPhrases(
+  categories: Category[],
+  vocabulary: Vocabulary,
+): Steps<Phrase[]> {
+  const names = categories.map(({nameVi, nameEn}) => [nameVi, nameEn]);
+  const keywords = categories.map(({keywordsVi, keywordsEn}) =>
+    keywordsVi.concat(keywordsEn),
+  );
+  const byLength: Phrase[][] = [];
+  function add(texts: string[], category: number): void {
+    texts.forEach(text => {
+      const spellings = vocabulary.read(text);
+      (byLength[spellings.length] ??= []).push({category, spellings});
     });
-    return parts.join(' ');
   }
-
-  const entries: CategoryEntry[] = [];
-  for (const {id, nameVi, nameEn, keywordsVi, keywordsEn} of categories) {
-    const position = entries.length;
-    entries.push({
-      id,
-      names: foldPhrases([nameVi, nameEn], position),
-      keywords: foldPhrases(keywordsVi.concat(keywordsEn), position),
-      lineage: lineageOf(position),
-      rows: [],
-    });
+  names.forEach(add);
+  for (let category = 0; category < keywords.length; category++) {
+    add(keywords[category] ?? [], category);
     yield;
   }
-  return entries;
+  return byLength.flat();
 }

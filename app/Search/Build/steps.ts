@@ -2,6 +2,7 @@
 export type Steps<Result> = Generator<void, Result, void>;
 
 const ITEMS_PER_STEP = 400;
+export const NUMBERS_PER_STEP = 8192;
 
 export function finish<Result>(steps: Steps<Result>): Result {
   for (;;) {

@@ -1,80 +1,75 @@
 import {Trait} from '../Format/layout';
 import type {IndexSource} from '../models';
 import {joinLetters, splitWords} from '../Query/words';
-import type {CategoryEntry} from './categories';
-import {registry} from './postings';
+import {registry} from './registry';
 import {forEach, type Steps} from './steps';
 import type {Spelling, Vocabulary} from './vocabulary';
 
-export interface UnitEntry {
-  key: string;
-  code: string;
-  /** Its place among the sorted units, once all are known. */
-  position: number;
-  rows: number[];
+/** By store: its floor, and the serial numbers of what it shares with others. */
+export type StoreColumns = Record<
+  'rows' | 'floors' | 'units' | 'profiles',
+  Int32Array
+>;
+
+interface SharedByStores {
+  rows: {serial: number; key: string; name: string; spellings: Spelling[]}[];
+  units: {serial: number; key: string; name: string}[];
+  profiles: {traits: number; categories: number[]}[];
+  columns: StoreColumns;
 }
 
-interface ProfileEntry {
-  position: number;
-  traits: number;
-  categories: number[];
-  /** Its categories and all those above them. */
-  listedUnder: CategoryEntry[];
-}
-
-export interface RowEntry {
-  key: string;
-  name: string;
-  spellings: Spelling[];
-  locations: {floor: number; unit: UnitEntry; profile: ProfileEntry}[];
-}
-
-interface GroupedStores {
-  rows: RowEntry[];
-  units: UnitEntry[];
-  profiles: ProfileEntry[];
-}
-
-/** Groups the stores by name. One on a floor that is not listed is left out. */
-export function* groupStores(
+/** Finds the distinct names, units and profiles. Skips stores with no floor. */
+export function* readStores(
   stores: IndexSource['stores'],
   floorIds: string[],
-  categories: CategoryEntry[],
+  categoryIds: string[],
   vocabulary: Vocabulary,
-): Steps<GroupedStores> {
-  const floors = new Map(floorIds.map((id, at) => [id, at]));
-  const categoryPositions = new Map(categories.map(({id}, at) => [id, at]));
-
-  const rows = registry<RowEntry>(name => {
+): Steps<SharedByStores> {
+  const floorPositions = new Map(floorIds.map((id, at) => [id, at]));
+  const categoryPositions = new Map(categoryIds.map((id, at) => [id, at]));
+  const rows = registry((name, serial) => {
     const spellings = vocabulary.read(name);
-    return {key: joinLetters(spellings), name, spellings, locations: []};
+    return {serial, key: joinLetters(spellings), name, spellings};
   });
-  const units = registry<UnitEntry>(code => ({
-    key: joinLetters(splitWords(code)),
-    code,
-    position: 0,
-    rows: [],
+  const units = registry((name, serial) => ({
+    serial,
+    key: joinLetters(splitWords(name)),
+    name,
   }));
-  const profiles = registry<ProfileEntry>((key, position) => {
+  const profiles = registry((key, serial) => {
     const [traits, ...ids] = key.split(',');
-    const own = ids.flatMap(id => categoryPositions.get(id) ?? []);
-    const listedUnder = own
-      .flatMap(category => categories[category]?.lineage ?? [])
-      .flatMap(category => categories[category] ?? []);
-    return {position, traits: Number(traits), categories: own, listedUnder};
+    const categories = ids.flatMap(id => categoryPositions.get(id) ?? []);
+    return {serial, traits: Number(traits), categories};
   });
 
+  const rowOf = new Int32Array(stores.length);
+  const floorOf = new Int32Array(stores.length);
+  const unitOf = new Int32Array(stores.length);
+  const profileOf = new Int32Array(stores.length);
+  let count = 0;
   yield* forEach(stores, store => {
-    const floor = floors.get(store.floorId);
+    const floor = floorPositions.get(store.floorId);
     if (floor === undefined) return;
     const traits =
       (store.isService ? Trait.service : 0) |
       (store.hours?.length ? Trait.ownHours : 0);
-    rows.get(store.name).locations.push({
-      floor,
-      unit: units.get(store.unitCode),
-      profile: profiles.get(`${traits},${store.categoryIds.join()}`),
-    });
+    rowOf[count] = rows.get(store.name).serial;
+    floorOf[count] = floor;
+    unitOf[count] = units.get(store.unitCode).serial;
+    profileOf[count++] = profiles.get(
+      traits + ',' + store.categoryIds.join(),
+    ).serial;
   });
-  return {rows: rows.made, units: units.made, profiles: profiles.made};
+
+  return {
+    rows: rows.made,
+    units: units.made,
+    profiles: profiles.made,
+    columns: {
+      rows: rowOf.subarray(0, count),
+      floors: floorOf,
+      units: unitOf,
+      profiles: profileOf,
+    },
+  };
 }

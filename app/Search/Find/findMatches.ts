@@ -1,68 +1,89 @@
 import type {SearchIndex} from '../Format/layout';
-import {startingWith} from '../Format/texts';
 import {readMangled} from '../Query/mangled';
 import {readRawKeys} from '../Query/rawKeys';
-import {isKnown, lookUp, toReading, type Reading} from '../Query/terms';
+import {
+  asWhole,
+  toReading,
+  unfinished,
+  type Reading,
+  type Term,
+} from '../Query/terms';
 import {readTypos} from '../Query/typos';
 import {splitWords} from '../Query/words';
-import {findByCategory, findByNameAndCategory} from './categories';
-import {
-  findInsideNames,
-  findRespacedBeginnings,
-  findWholeNames,
-} from './nameLetters';
-import {findByWords, MOST_WORDS} from './nameWords';
-import {NO_MATCH, Penalty, Tier} from './ranks';
+import type {Attempt} from './attempt';
+import {findByCategory} from './categories';
+import {findByName} from './names';
+import {findByNameAndCategory} from './namesInCategories';
+import {findAbbreviated, findInsideNames} from './pieces';
+import {NO_MATCH, Penalty, Tier, tierOf} from './ranks';
 import type {Shortlist} from './Shortlist';
 import {findByUnit} from './units';
 
-/** How `&`, which names lose with their other punctuation, is spelled out. */
-const AMPERSANDS = ['and', 'va'];
+/** Names lose their `&` with other punctuation, but people spell it out. */
+function isAmpersand({letters}: Term): boolean {
+  return letters === 'and' || letters === 'va';
+}
 
-/** Tries the query as typed, and corrects it only if that finds nothing firm. */
+/** Tries the query as typed, then the corrections that the outcome calls for. */
 export function findMatches(
   index: SearchIndex,
   text: string,
   list: Shortlist,
 ): void {
-  function find(reading: Reading): void {
-    const {terms, joined, correction} = reading;
-    const rowsBegun = startingWith(index.keys, joined);
-    findWholeNames(index, reading, list, rowsBegun, text);
-    if (terms.length <= MOST_WORDS && terms.every(isKnown)) {
-      findByWords(index, reading, list);
-      findByCategory(index, reading, list);
-      findByNameAndCategory(index, reading, list);
-    }
-    if (!correction) findRespacedBeginnings(index, reading, list, rowsBegun);
-
-    const others = terms.filter(term => !AMPERSANDS.includes(term.letters));
-    if (others.length > 0 && others.length < terms.length) {
-      find(toReading(others, correction));
-    }
+  function attemptFor(reading: Reading): Attempt {
+    return {
+      index,
+      list,
+      text,
+      reading,
+      typing: unfinished(index, reading.terms),
+    };
   }
 
-  /** To go before what was found as typed, a correction must beat `tier`. */
+  function find(attempt: Attempt): void {
+    findByName(attempt);
+    const {terms, correction} = attempt.reading;
+    if (terms.some(isAmpersand) && !terms.every(isAmpersand)) {
+      const others = terms.filter(term => !isAmpersand(term));
+      findByName(attemptFor(toReading(others, correction)));
+    }
+    findByCategory(attempt);
+    findByNameAndCategory(attempt);
+  }
+
+  /** Once anything has been found, a correction counts only if it beats `tier`. */
   function correct(readings: Reading[], tier: number): void {
+    if (readings.length === 0) return;
     list.withCorrection(list.best === NO_MATCH ? NO_MATCH : tier, () =>
-      readings.forEach(find),
+      readings.forEach(reading => find(attemptFor(reading))),
     );
   }
 
-  const typed = toReading(splitWords(text).map(word => lookUp(index, word)));
+  const typed = toReading(splitWords(text).map(word => asWhole(index, word)));
+  const asTyped = attemptFor(typed);
   if (typed.joined) {
-    find(typed);
-    findByUnit(index, typed, list);
+    find(asTyped);
+    findByUnit(asTyped);
   }
-  findInsideNames(index, typed, list, text);
-  if (list.best < Penalty.corrected || typed.terms.length > MOST_WORDS) return;
 
-  const raw = readRawKeys(index, typed);
-  if (raw) correct([raw], Penalty.otherAccent);
-  if (list.best >= Penalty.otherAccent) {
-    correct(readMangled(index, typed), Tier.startsWithBeginnings);
+  const foundAsTyped = list.best < Tier.wordsAndPartOfCategory;
+  if (list.best >= Tier.startsWithBeginning && Penalty.corrected < list.bar) {
+    correct(readRawKeys(index, typed), Penalty.otherAccent);
   }
-  if (list.best >= Tier.nameAndPartOfCategory) {
+  if (list.best >= Penalty.otherAccent) {
+    correct(readMangled(index, typed), Tier.startsWithBeginning);
+  }
+  const isFirm = list.best < Penalty.otherAccent;
+  if (!foundAsTyped && !isFirm) findAbbreviated(asTyped);
+  findInsideNames(asTyped);
+  // `gatz` is Telex for the beginning of many names, but a slip for all of Fatz.
+  if (
+    !foundAsTyped &&
+    !(
+      isFirm &&
+      (tierOf(list.best) < Tier.startsWithBeginning || typed.terms.length > 1)
+    )
+  ) {
     correct(readTypos(index, typed), Tier.startsWithWords);
   }
 }

@@ -6,26 +6,28 @@ export const Tier = {
   nameAsTyped: 0,
   wholeName: 2,
   respacedName: 4,
-  sameWords: 6,
-  startsWithWords: 8,
-  hasWords: 10,
+  startsWithWords: 6,
+  hasWords: 8,
+  reorderedName: 10,
   unit: 12,
-  categoryName: 14,
-  categoryKeyword: 16,
-  startsWithBeginnings: 18,
-  hasBeginnings: 20,
-  inCategoryName: 22,
-  nameAndCategory: 24,
-  inCategoryKeyword: 26,
-  beginsCategoryName: 28,
-  beginsCategoryKeyword: 30,
+  category: 14,
+  startsWithBeginning: 16,
+  hasBeginning: 18,
+  scatteredWords: 20,
+  inCategory: 22,
+  wholeNameAndCategory: 24,
+  wordsAndCategory: 26,
+  scatteredBeginning: 28,
+  beginsCategory: 30,
+  unitBeginning: 32,
 
   // Loose matches follow all of the above, whatever their penalties.
   respacedBeginning: 1000,
-  nameAndPartOfCategory: 2000,
-  scatteredInCategory: 2004,
-  unitBeginning: 3000,
-  insideName: 4000,
+  wordsAndPartOfCategory: 2000,
+  beginningAndCategory: 2002,
+  abbreviated: 2004,
+  scatteredInCategory: 2006,
+  insideName: 3000,
 } as const;
 
 export const Penalty = {
@@ -39,6 +41,15 @@ export const Penalty = {
 } as const;
 
 export const NO_MATCH = 10_000;
+
+/** The tier of a rank that is not loose. */
+export function tierOf(rank: number): number {
+  return (rank % Penalty.missingAccent) & ~Penalty.spelling;
+}
+
+export function penaltyOf(rank: number): number {
+  return rank - tierOf(rank);
+}
 
 const SPELLING = Accent.stroke | SPELLED_WITH_Y;
 

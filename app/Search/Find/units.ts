@@ -1,15 +1,9 @@
-import type {SearchIndex} from '../Format/layout';
 import {startingWith} from '../Format/texts';
-import type {Reading} from '../Query/terms';
+import type {Attempt} from './attempt';
 import {Tier} from './ranks';
-import type {Shortlist} from './Shortlist';
 
 /** `L2-03`, `l2 03` and `l203`. A code's beginning counts once it has a digit. */
-export function findByUnit(
-  index: SearchIndex,
-  reading: Reading,
-  list: Shortlist,
-): void {
+export function findByUnit({index, reading, list}: Attempt): void {
   if (Tier.unit >= list.bar) return;
   const {joined} = reading;
   const {start, end} = startingWith(index.unitKeys, joined);

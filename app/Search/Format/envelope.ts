@@ -1,4 +1,4 @@
-import {finish, inSlices, type Steps} from '../Build/steps';
+import {finish, inSlices, NUMBERS_PER_STEP, type Steps} from '../Build/steps';
 
 /** Raise it whenever the layout, or the way text becomes words, changes. */
 const FORMAT_VERSION = 1;
@@ -6,7 +6,6 @@ const FORMAT_VERSION = 1;
 const SIGNATURE = `sanh-index ${FORMAT_VERSION} `;
 const CHECKSUM_DIGITS = 8;
 const CONTENT_START = SIGNATURE.length + CHECKSUM_DIGITS;
-const CHARACTERS_PER_STEP = 20_000;
 
 /** A part of the saved string, which is read where it lies. */
 export interface Section {
@@ -18,7 +17,7 @@ export interface Section {
 /** An odd multiplier, 31, makes any one changed character change the sum. */
 function* checksum(text: string, from: number): Steps<string> {
   let total = 0;
-  yield* inSlices(text.length - from, CHARACTERS_PER_STEP, (start, end) => {
+  yield* inSlices(text.length - from, NUMBERS_PER_STEP, (start, end) => {
     let sum = total;
     for (let at = from + start; at < from + end; at++) {
       sum = ((sum << 5) - sum + text.charCodeAt(at)) | 0;

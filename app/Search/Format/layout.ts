@@ -1,30 +1,22 @@
-import {forEach, type Steps} from '../Build/steps';
+import type {Steps} from '../Build/steps';
 import {seal, unseal, type Section} from './envelope';
-import {readLists, type Lists} from './lists';
+import {readLists, writeLists, type FlatLists, type Lists} from './lists';
 import {readNumbers, writeNumbers, type Numbers} from './numbers';
-import {readTexts, type Texts} from './texts';
+import {readTexts, writeTexts, type Texts} from './texts';
 
 /**
  * Every column of the index, in the order saved. A row is a distinct name, a
- * location is one store of a row, and a profile is a set of categories and
- * traits that many stores share.
+ * location is one store of a row, a profile is a set of categories and traits
+ * that many stores share, and a phrase is a category's name or keyword.
  */
 const LAYOUT = {
   /** The folded words of all names and categories, sorted. */
   words: 'texts',
-  /** By word: the rows that begin with it, and those that have it later. */
-  rowsByFirstWord: 'lists',
-  rowsByLaterWord: 'lists',
-  /** By word: the categories that use it and, alongside, with what accents. */
-  categoriesByWord: 'lists',
-  categoryAccents: 'numbers',
 
   /** By row: the folded name without spaces. Rows are sorted by it. */
   keys: 'texts',
   names: 'texts',
-  /** By row: its words and, alongside, their accents. */
-  wordsByRow: 'lists',
-  wordAccents: 'numbers',
+  nameWords: 'wordTable',
   /** The rows in Vietnamese alphabetical order. */
   alphabetical: 'numbers',
 
@@ -41,10 +33,11 @@ const LAYOUT = {
   categoriesByProfile: 'lists',
   profileTraits: 'numbers',
 
+  /** By phrase, from the shortest; a name goes before a keyword as long. */
+  phraseWords: 'wordTable',
+  phraseCategories: 'numbers',
+
   categoryIds: 'texts',
-  /** By category: folded phrases, as in `| tiem giay | shoe store |`. */
-  categoryNames: 'texts',
-  categoryKeywords: 'texts',
   /** By category: itself and those above it. */
   lineages: 'lists',
   /** By category: its rows and those of the categories below it. */
@@ -57,9 +50,13 @@ const LAYOUT = {
 
 export const Trait = {service: 1, ownHours: 2} as const;
 
-export interface FlatLists {
-  starts: readonly number[];
-  values: readonly number[];
+/** The words of many names or phrases, readable in both directions. */
+export interface WordTable<ListsForm = Lists, NumbersForm = Numbers> {
+  /** By name or phrase: its words and, alongside, their accents. */
+  words: ListsForm;
+  accents: NumbersForm;
+  /** By word: the names or phrases that have it, in ascending order. */
+  users: ListsForm;
 }
 
 type Layout = typeof LAYOUT;
@@ -70,7 +67,8 @@ type Columns<Forms extends Record<Layout[ColumnName], unknown>> = {
 
 /** The columns as the build makes them. */
 export type IndexData = Columns<{
-  numbers: readonly number[];
+  numbers: ArrayLike<number>;
+  wordTable: WordTable<FlatLists, Int32Array>;
   lists: FlatLists;
   texts: {texts: readonly string[]};
 }>;
@@ -78,27 +76,28 @@ export type IndexData = Columns<{
 /** The columns as views of the saved string. */
 export type SearchIndex = {readonly saved: string} & Columns<{
   numbers: Numbers;
+  wordTable: WordTable;
   lists: Lists;
   texts: Texts;
 }>;
 
 const COLUMN_NAMES = Object.keys(LAYOUT) as ColumnName[];
 
+function* writeColumn(column: IndexData[ColumnName]): Steps<string[]> {
+  if ('texts' in column) return yield* writeTexts(column.texts);
+  if ('starts' in column) return yield* writeLists(column);
+  if ('length' in column) return [yield* writeNumbers(column)];
+  return [
+    ...(yield* writeLists(column.words)),
+    yield* writeNumbers(column.accents),
+    ...(yield* writeLists(column.users)),
+  ];
+}
+
 export function* writeIndex(data: IndexData): Steps<string> {
   const sections: string[] = [];
   for (const name of COLUMN_NAMES) {
-    const column = data[name];
-    if ('texts' in column) {
-      const starts = [0];
-      let end = 0;
-      yield* forEach(column.texts, text => starts.push((end += text.length)));
-      sections.push(yield* writeNumbers(starts), column.texts.join(''));
-    } else if ('starts' in column) {
-      sections.push(yield* writeNumbers(column.starts));
-      sections.push(yield* writeNumbers(column.values));
-    } else {
-      sections.push(yield* writeNumbers(column));
-    }
+    sections.push(...(yield* writeColumn(data[name])));
   }
   return yield* seal(sections);
 }
@@ -117,11 +116,14 @@ export function restoreIndex(saved: string): SearchIndex | undefined {
   let taken = 0;
   const next = (): Section => sections[taken++] ?? {saved, start: 0, end: 0};
   const numbers = (): Numbers => readNumbers(next());
-  const read = {
-    numbers,
-    lists: (): Lists => readLists(numbers(), numbers()),
-    texts: (): Texts => readTexts(numbers(), next()),
-  };
+  const lists = (): Lists => readLists(numbers(), numbers());
+  const texts = (): Texts => readTexts(numbers(), next());
+  const wordTable = (): WordTable => ({
+    words: lists(),
+    accents: numbers(),
+    users: lists(),
+  });
+  const read = {numbers, lists, texts, wordTable};
 
   const index: Record<string, unknown> = {saved};
   for (const name of COLUMN_NAMES) index[name] = read[LAYOUT[name]]();

@@ -1,10 +1,20 @@
-import {firstAbove, type Numbers} from './numbers';
+import type {Steps} from '../Build/steps';
+import {firstAbove, writeNumbers, type Numbers} from './numbers';
 
 /** Lists of numbers, laid end to end in one column. */
 export interface Lists {
   values: Numbers;
   /** Where a list starts in `values`, and so where the one before it ends. */
   start: (list: number) => number;
+}
+
+export interface FlatLists {
+  starts: ArrayLike<number>;
+  values: ArrayLike<number>;
+}
+
+export function* writeLists({starts, values}: FlatLists): Steps<string[]> {
+  return [yield* writeNumbers(starts), yield* writeNumbers(values)];
 }
 
 export function readLists({at}: Numbers, values: Numbers): Lists {

@@ -1,11 +1,10 @@
-import {inSlices, type Steps} from '../Build/steps';
+import {NUMBERS_PER_STEP, type Steps} from '../Build/steps';
 import type {Section} from './envelope';
 
 // A digit is one character between the controls and the surrogates, so it
 // survives UTF-8 and any store that takes text.
 const ZERO = 0x20;
 const BASE = 0xd800 - ZERO;
-const NUMBERS_PER_STEP = 4096;
 
 /** A column of whole numbers, one digit each, or two if any needs two. */
 export interface Numbers {
@@ -13,31 +12,40 @@ export interface Numbers {
   at: (position: number) => number;
 }
 
-export function* writeNumbers(values: readonly number[]): Steps<string> {
-  const parts = ['1'];
-  let largest = 0;
-  yield* inSlices(values.length, NUMBERS_PER_STEP, (start, end) => {
-    const slice = values.slice(start, end);
-    largest = Math.max(largest, Math.max(...slice));
-    parts.push(writeDigits(slice));
-  });
-  return largest < BASE ? parts.join('') : yield* writeWideNumbers(values);
-}
-
-function* writeWideNumbers(values: readonly number[]): Steps<string> {
-  const parts = ['2'];
-  yield* inSlices(values.length, NUMBERS_PER_STEP, (start, end) => {
-    const digits: number[] = [];
-    values
-      .slice(start, end)
-      .forEach(value => digits.push(Math.floor(value / BASE), value % BASE));
-    parts.push(writeDigits(digits));
-  });
+export function* writeNumbers(
+  values: ArrayLike<number>,
+  width = 1,
+): Steps<string> {
+  const parts = [String(width)];
+  for (let start = 0; start < values.length; start += NUMBERS_PER_STEP) {
+    const digits = toDigits(values, start, width);
+    if (!digits) return yield* writeNumbers(values, 2);
+    // Spreading a typed array would copy it through an iterator first.
+    parts.push(String(Reflect.apply(String.fromCharCode, undefined, digits)));
+    yield;
+  }
   return parts.join('');
 }
 
-function writeDigits(digits: number[]): string {
-  return String.fromCharCode(...digits.map(digit => digit + ZERO));
+/** Gives nothing when a value needs more digits than `width`. */
+function toDigits(
+  values: ArrayLike<number>,
+  start: number,
+  width: number,
+): Uint16Array | undefined {
+  const count = Math.min(NUMBERS_PER_STEP, values.length - start);
+  const digits = new Uint16Array(count * width);
+  for (let at = 0; at < count; at++) {
+    const value = values[start + at] ?? 0;
+    if (width === 1) {
+      if (value >= BASE) return undefined;
+      digits[at] = ZERO + value;
+    } else {
+      digits[2 * at] = ZERO + ((value / BASE) | 0);
+      digits[2 * at + 1] = ZERO + (value % BASE);
+    }
+  }
+  return digits;
 }
 
 export function readNumbers({saved, start, end}: Section): Numbers {

@@ -1,6 +1,7 @@
+import {forEach, type Steps} from '../Build/steps';
 import type {Span} from '../models';
 import type {Section} from './envelope';
-import {firstAbove, type Numbers} from './numbers';
+import {firstAbove, writeNumbers, type Numbers} from './numbers';
 
 export const NONE = -1;
 
@@ -10,6 +11,13 @@ export interface Texts {
   at: (position: number) => string;
   /** The first position at or after `from` whose text holds `piece`. */
   nextWith: (piece: string, from: number) => number;
+}
+
+export function* writeTexts(texts: readonly string[]): Steps<string[]> {
+  const starts = new Int32Array(texts.length + 1);
+  let end = 0;
+  yield* forEach(texts, (text, at) => (starts[at + 1] = end += text.length));
+  return [yield* writeNumbers(starts), texts.join('')];
 }
 
 export function readTexts(starts: Numbers, section: Section): Texts {
@@ -57,6 +65,11 @@ function firstFrom(
     else end = middle;
   }
   return start;
+}
+
+export function sortedPositionOf(texts: Texts, text: string): number {
+  const first = firstFrom(texts, text, 0, texts.length);
+  return first < texts.length && texts.at(first) === text ? first : NONE;
 }
 
 /** In a sorted column, the texts that begin with `prefix`. */

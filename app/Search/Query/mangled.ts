@@ -2,10 +2,11 @@ import {Accent, TONES} from '@sanh/common/rules/vietnamese';
 import type {SearchIndex} from '../Format/layout';
 import {startingWith} from '../Format/texts';
 import {readTelex} from './keyboards';
-import {isKnown, lookUp, toReading, type Reading, type Term} from './terms';
+import {asWhole, makesSense, toReading, type Reading, type Term} from './terms';
 import {toWord} from './words';
 
-const MOST_READINGS = 4;
+const MOST_READINGS = 8;
+const LONGEST_BY_ACCIDENT = 2;
 const SHORTEST_BEGINNING = 4;
 const UP_TO_FIRST_VOWEL = /^[^aeiouy]*[aeiouy]/;
 
@@ -37,25 +38,32 @@ function sourcesOf(index: SearchIndex, term: Term): Term[] {
     }
   }
   return (whole.length > 0 ? whole : begun)
-    .map(keys => lookUp(index, toWord(keys, 0)))
-    .sort((a, b) => b.rowCount - a.rowCount || a.whole - b.whole)
-    .slice(0, MOST_READINGS);
+    .sort((a, b) => a.length - b.length || (a < b ? -1 : 1))
+    .slice(0, MOST_READINGS)
+    .map(keys => asWhole(index, toWord(keys, 0)));
 }
 
 /** Reads foreign words typed with a Telex keyboard on: `sámung`, `bôk`. */
 export function readMangled(index: SearchIndex, typed: Reading): Reading[] {
-  if (!typed.hasAccents) return [];
+  const {terms, hasAccents} = typed;
+  if (!hasAccents) return [];
+  const sensible = terms.map((term, at) =>
+    makesSense(index, term, at === terms.length - 1),
+  );
+  // A long query of real words is Vietnamese, not an accident of the keyboard.
+  if (terms.length > LONGEST_BY_ACCIDENT && !sensible.includes(false))
+    return [];
+
   let choices: Term[][] = [[]];
-  for (const term of typed.terms) {
-    const known = isKnown(term);
-    const sources = known && !term.accents ? [] : sourcesOf(index, term);
-    const options = known ? [term, ...sources] : sources;
+  terms.forEach((term, at) => {
+    if (choices.length === 0) return;
+    const options = sensible[at] && !term.accents ? [] : sourcesOf(index, term);
+    if (sensible[at]) options.push(term);
     choices = choices
-      .flatMap(terms => options.map(option => [...terms, option]))
-      .slice(0, 2 * MOST_READINGS);
-    if (choices.length === 0) break;
-  }
+      .flatMap(chosen => options.map(option => chosen.concat(option)))
+      .slice(0, MOST_READINGS);
+  });
   return choices
-    .map(terms => toReading(terms, 'keyboard'))
+    .map(chosen => toReading(chosen, 'keyboard'))
     .filter(reading => reading.joined !== typed.joined);
 }

@@ -1,28 +1,33 @@
+import {isSyllable} from '@sanh/common/rules/vietnamese';
 import type {SearchIndex} from '../Format/layout';
 import {looksLikeVni, readTelex, readVni} from './keyboards';
-import {isKnown, lookUp, toReading, type Reading} from './terms';
-
-/** A folded Vietnamese syllable, or the beginning of one. */
-const SYLLABLE =
-  /^(d|([bdghlmrsvx]|[cgkpt]h?|n(gh?|h)?|tr|q)?[aeiouy]{1,3}([mpt]|ch?|n[gh]?)?)$/;
+import {asWhole, isKnown, makesSense, toReading, type Reading} from './terms';
 
 /** Reads keys that were typed with the Vietnamese keyboard switched off. */
-export function readRawKeys(
-  index: SearchIndex,
-  typed: Reading,
-): Reading | undefined {
+export function readRawKeys(index: SearchIndex, typed: Reading): Reading[] {
   let kind: 'telex' | 'vni' | undefined;
-  const terms = typed.terms.map(term => {
+  const converted = typed.terms.map((term, at) => {
     const isVni = looksLikeVni(term.letters);
     const word = isVni ? readVni(term.letters) : readTelex(term.letters);
-    if (word.letters === term.letters || !SYLLABLE.test(word.letters)) {
-      return term;
-    }
-    const read = lookUp(index, word);
-    if (!isKnown(read)) return term;
+    if (!word.accents || word.letters === term.letters) return term;
+    if (!isVni && !isSyllable(word.letters)) return term;
+    const read = asWhole(index, word);
+    if (!makesSense(index, read, at === typed.terms.length - 1)) return term;
     read.accents |= term.accents;
-    kind = isVni ? 'vni' : 'telex';
+    if (kind !== 'vni') kind = isVni ? 'vni' : 'telex';
     return read;
   });
-  return kind && toReading(terms, kind);
+  if (!kind) return [];
+
+  // In `max thuyr`, Max may be just what it spells, or Mã.
+  const all = toReading(converted, kind);
+  const some = toReading(
+    typed.terms.map((term, at) =>
+      isKnown(term) ? term : (converted[at] ?? term),
+    ),
+    kind,
+  );
+  return some.joined === all.joined || some.joined === typed.joined
+    ? [all]
+    : [some, all];
 }

@@ -1,22 +1,19 @@
 import type {SearchIndex} from '../Format/layout';
-import type {Lists} from '../Format/lists';
-import {NONE, startingWith} from '../Format/texts';
+import {NONE, sortedPositionOf, startingWith} from '../Format/texts';
 import type {Correction} from '../models';
-import {SPELLED_WITH_Y, type Word} from './words';
+import {joinLetters, SPELLED_WITH_Y, type Word} from './words';
 
-/** A word of the query, looked up in the index's sorted words. */
+/** A word of the query, with the span of the sorted words that it stands for. */
 export interface Term extends Word {
-  /** The indexed word that it equals, if any. */
-  whole: number;
-  /** The longer words that it begins. */
   start: number;
   end: number;
-  /** How many rows have one of those words. */
-  rowCount: number;
+  /** Whether it stands for the word it equals, or the longer ones it begins. */
+  isWhole: boolean;
 }
 
 /** One way to read the query: as typed, or corrected. */
 export interface Reading {
+  /** Each as a whole word. */
   terms: Term[];
   /** All its letters, without spaces. */
   joined: string;
@@ -24,55 +21,56 @@ export interface Reading {
   correction: Correction['kind'] | undefined;
 }
 
-/** How many entries a by-word column has for the words that a term matches. */
-export function countFor({start}: Lists, term: Term): number {
-  const longer =
-    term.start < term.end ? start(term.end) - start(term.start) : 0;
-  return term.whole === NONE
-    ? longer
-    : longer + start(term.whole + 1) - start(term.whole);
+export function asWhole(
+  {words}: SearchIndex,
+  {letters, key, accents}: Word,
+): Term {
+  const start = sortedPositionOf(words, key);
+  const end = start === NONE ? start : start + 1;
+  return {letters, key, accents, start, end, isWhole: true};
 }
 
-export function lookUp(index: SearchIndex, word: Word): Term {
-  const {words} = index;
-  const {letters, key, accents} = word;
-  const {start, end} = startingWith(words, letters);
-  const first = key === letters ? start : startingWith(words, key).start;
-  const whole = first < words.length && words.at(first) === key ? first : NONE;
-  const term = {
-    letters,
-    key,
-    accents,
-    whole,
-    start: whole === start ? start + 1 : start,
-    end,
-    rowCount: 0,
-  };
-  term.rowCount =
-    countFor(index.rowsByFirstWord, term) +
-    countFor(index.rowsByLaterWord, term);
-  return term;
+export function asBeginning(
+  {words}: SearchIndex,
+  {letters, key, accents}: Word,
+): Term {
+  const {start: first, end} = startingWith(words, letters);
+  const start = first < end && words.at(first) === letters ? first + 1 : first;
+  return {letters, key, accents, start, end, isWhole: false};
+}
+
+/** The same terms, but for the last, which is still being typed. */
+export function unfinished(index: SearchIndex, terms: Term[]): Term[] {
+  return terms.map((term, at) =>
+    at === terms.length - 1 ? asBeginning(index, term) : term,
+  );
 }
 
 export function isKnown(term: Term): boolean {
-  return term.whole !== NONE || term.start < term.end;
+  return term.start < term.end;
 }
 
-/** Takes at least one term. */
-export function rarest(terms: Term[]): Term {
-  return terms.reduce((a, b) => (b.rowCount < a.rowCount ? b : a));
+/** Whether a term is an indexed word or, being the last, begins one. */
+export function makesSense(
+  index: SearchIndex,
+  term: Term,
+  isLast: boolean,
+): boolean {
+  return isKnown(term) || (isLast && isKnown(asBeginning(index, term)));
+}
+
+function isAccented({accents}: Term): boolean {
+  return (accents & ~SPELLED_WITH_Y) !== 0;
 }
 
 export function toReading(
   terms: Term[],
   correction?: Correction['kind'],
 ): Reading {
-  let joined = '';
-  let accents = 0;
-  for (const term of terms) {
-    joined += term.letters;
-    accents |= term.accents;
-  }
-  const hasAccents = (accents & ~SPELLED_WITH_Y) !== 0;
-  return {terms, joined, hasAccents, correction};
+  return {
+    terms,
+    joined: joinLetters(terms),
+    hasAccents: terms.some(isAccented),
+    correction,
+  };
 }

@@ -1,13 +1,13 @@
-import {forEachRowWith, rankName} from '../Find/nameWords';
-import {NO_MATCH} from '../Find/ranks';
+import {visitMatches} from '../Find/wordMatches';
 import type {SearchIndex} from '../Format/layout';
 import {listAt} from '../Format/lists';
-import {NONE, startingWith} from '../Format/texts';
+import {NONE, startingWith, type Texts} from '../Format/texts';
+import {Slip, slipBetween} from './slips';
 import {
-  isKnown,
-  lookUp,
-  rarest,
+  asWhole,
+  makesSense,
   toReading,
+  unfinished,
   type Reading,
   type Term,
 } from './terms';
@@ -16,105 +16,104 @@ import {toWord} from './words';
 /** In letters. Shorter words are one slip away from too many others. */
 const SHORTEST_ALONE = 3;
 const SHORTEST_UNFINISHED = 4;
-const MOST_READINGS = 12;
+const MOST_READINGS = 8;
 
-/** One letter wrong, missing, extra or swapped, in `word` or its beginning. */
-function isOneSlipFrom(
-  typed: string,
-  word: string,
-  unfinished: boolean,
-): boolean {
-  const extra = typed.length - word.length;
-  if (extra > 1 || (extra < -1 && !unfinished)) return false;
-  let at = 0;
-  while (at < typed.length && typed[at] === word[at]) at++;
+type Visit = (word: number) => void;
+
+function swap(text: string, at: number): string {
   return (
-    restAgrees(typed, at + 1, word, at + 1, unfinished) ||
-    restAgrees(typed, at, word, at + 1, unfinished) ||
-    restAgrees(typed, at + 1, word, at, unfinished) ||
-    (typed[at] === word[at + 1] &&
-      typed[at + 1] === word[at] &&
-      restAgrees(typed, at + 2, word, at + 2, unfinished))
+    text.slice(0, at) +
+    text.charAt(at + 1) +
+    text.charAt(at) +
+    text.slice(at + 2)
   );
 }
 
-function restAgrees(
-  typed: string,
-  from: number,
-  word: string,
-  at: number,
-  unfinished: boolean,
-): boolean {
-  const spare = word.length - at - (typed.length - from);
-  if (spare < 0 || (spare > 0 && !unfinished)) return false;
-  while (from < typed.length) {
-    if (typed[from++] !== word[at++]) return false;
+/** Wherever the slip is, the rest of the word is intact and can be looked up. */
+function visitSimilarWords(words: Texts, typed: string, visit: Visit): void {
+  function beginning(text: string): void {
+    const {start, end} = startingWith(words, text);
+    for (let word = start; word < end; word++) visit(word);
   }
-  return true;
-}
+  function holding(piece: string, start: number, end: number): void {
+    let word = words.nextWith(piece, start);
+    for (
+      ;
+      word !== NONE && word < end;
+      word = words.nextWith(piece, word + 1)
+    ) {
+      visit(word);
+    }
+  }
 
-/** One slip leaves a half of the word intact, or swaps across the middle. */
-function wordsSharingHalf({words}: SearchIndex, typed: string): number[] {
-  const middle = (typed.length - 1) >> 1;
-  const head = typed.slice(0, middle);
-  const tail = typed.slice(middle);
-  const swapped =
-    head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
-  const found: number[] = [];
-  for (const beginning of [head, swapped]) {
-    const {start, end} = startingWith(words, beginning);
-    for (let word = start; word < end; word++) found.push(word);
-  }
-  let word = words.nextWith(tail, 0);
-  for (; word !== NONE; word = words.nextWith(tail, word + 1)) found.push(word);
-  return found;
+  const middle = (typed.length + 1) >> 1;
+  const sameInitial = startingWith(words, typed.charAt(0));
+  beginning(typed.slice(0, middle));
+  beginning(swap(typed, middle - 1));
+  holding(typed.slice(middle), sameInitial.start, sameInitial.end);
+  beginning(swap(typed, 0));
+  holding(typed.slice(1), 0, words.length);
 }
 
 /** The words of the names that have all the other terms. */
-function wordsBeside(index: SearchIndex, others: Term[]): number[] {
-  const found: number[] = [];
-  if (others.length === 0) return found;
-  const reading = toReading(others);
-  forEachRowWith(index, rarest(others), row => {
-    if (rankName(index, row, reading) === NO_MATCH) return;
-    found.push(...listAt(index.wordsByRow, row));
+function visitWordsBeside(
+  {nameWords}: SearchIndex,
+  others: Term[],
+  visit: Visit,
+): void {
+  visitMatches(nameWords, others, false, row => {
+    listAt(nameWords.words, row).forEach(visit);
+    return true;
   });
-  return found;
+}
+
+/** The words that may have been meant, the likeliest first. */
+function wordsMeant(
+  index: SearchIndex,
+  terms: Term[],
+  suspect: Term,
+  isUnknown: boolean,
+): string[] {
+  const typed = suspect.letters;
+  const isLast = suspect === terms[terms.length - 1];
+  const mayGoOn = isLast && typed.length >= SHORTEST_UNFINISHED;
+  const costs = new Map<string, number>();
+
+  function consider(position: number): void {
+    const word = index.words.at(position);
+    const slip = slipBetween(typed, word, mayGoOn);
+    if (slip === Slip.none || word === typed) return;
+    const inWhole = slipBetween(typed, word, false);
+    costs.set(word, inWhole === Slip.none ? Slip.none + slip : inWhole);
+  }
+
+  const others = terms.filter(term => term !== suspect);
+  visitWordsBeside(index, others, consider);
+  if (!isLast) visitWordsBeside(index, unfinished(index, others), consider);
+  if (costs.size === 0 && isUnknown && typed.length >= SHORTEST_ALONE) {
+    visitSimilarWords(index.words, typed, consider);
+  }
+  return Array.from(costs)
+    .sort((a, b) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1))
+    .slice(0, MOST_READINGS)
+    .map(entry => entry[0]);
 }
 
 /** Readings that mend one slip in one word. */
 export function readTypos(index: SearchIndex, {terms}: Reading): Reading[] {
-  const unknown = terms.filter(term => !isKnown(term));
+  const unknown = terms.filter(
+    (term, at) => !makesSense(index, term, at === terms.length - 1),
+  );
   if (unknown.length > 1) return [];
-
-  return (unknown.length > 0 ? unknown : terms).flatMap(suspect => {
-    const typed = suspect.letters;
-    const unfinished =
-      suspect === terms[terms.length - 1] &&
-      typed.length >= SHORTEST_UNFINISHED;
-    const near = (words: number[]): string[] =>
-      words
-        .map(index.words.at)
-        .filter(word => isOneSlipFrom(typed, word, unfinished));
-
-    const others = terms.filter(term => term !== suspect);
-    let meant = typed.length > 1 ? near(wordsBeside(index, others)) : [];
-    if (
-      meant.length === 0 &&
-      unknown.length > 0 &&
-      typed.length >= SHORTEST_ALONE
-    ) {
-      meant = near(wordsSharingHalf(index, typed));
-    }
-    return Array.from(new Set(meant))
-      .sort((a, b) => a.length - b.length || (a < b ? -1 : 1))
-      .slice(0, MOST_READINGS)
-      .map(word => {
-        const mended = lookUp(index, toWord(word, suspect.accents));
+  return (unknown.length > 0 ? unknown : terms)
+    .filter(suspect => suspect.letters.length > 1)
+    .flatMap(suspect =>
+      wordsMeant(index, terms, suspect, unknown.length > 0).map(word => {
+        const mended = asWhole(index, toWord(word, suspect.accents));
         return toReading(
           terms.map(term => (term === suspect ? mended : term)),
           'typo',
         );
-      });
-  });
+      }),
+    );
 }

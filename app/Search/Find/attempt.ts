@@ -1,0 +1,14 @@
+import type {SearchIndex} from '../Format/layout';
+import type {Reading, Term} from '../Query/terms';
+import type {Shortlist} from './Shortlist';
+
+/** What a finder needs to try one reading of the query. */
+export interface Attempt {
+  index: SearchIndex;
+  list: Shortlist;
+  /** The query as typed. */
+  text: string;
+  reading: Reading;
+  /** The reading's terms, with the last as the beginning of a word. */
+  typing: Term[];
+}
