@@ -1,14 +1,15 @@
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import type {PaymentViewProps} from '../../../app/Models/Device';
+import {judgeAddress} from '../../../app/Services/Device/paymentAddresses';
 import {switchedFetch} from './switchedNetwork';
 
 export function PaymentView({
-  url,
-  returnUrl,
   onLoad,
   onReturn,
   onError,
+  ...addresses
 }: PaymentViewProps): ReactElement | null {
+  const {url} = addresses;
   const [reachedUrl, setReachedUrl] = useState<string>();
   const fail = useEffectEvent(onError);
 
@@ -32,8 +33,8 @@ export function PaymentView({
       style={{flex: 1, width: '100%', border: 0}}
       onLoad={({currentTarget}) => {
         // Only a page of our own origin, as the return page is, can be read.
-        const shownUrl = currentTarget.contentDocument?.URL;
-        if (shownUrl?.startsWith(returnUrl)) onReturn();
+        const shownUrl = currentTarget.contentDocument?.URL ?? '';
+        if (judgeAddress(shownUrl, addresses) === 'return') onReturn();
         else onLoad();
       }}
     />
