@@ -38,6 +38,7 @@ export const general = {
   openCalendar: 'Open calendar',
   datePattern: 'dd/mm/yyyy',
   timePattern: 'hh:mm',
+  couldNotLoad: 'Could not load this',
   checkFields: 'Check the highlighted fields.',
   attemptsLeft_one: '{{count}} attempt left.',
   attemptsLeft_other: '{{count}} attempts left.',

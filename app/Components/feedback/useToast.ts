@@ -1,0 +1,5 @@
+import {useOverlays, type Overlays} from './overlays';
+
+export function useToast(): Overlays['toast'] {
+  return useOverlays().toast;
+}
