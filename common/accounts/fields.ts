@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import * as field from '../api/fields';
 import {asProblem} from '../api/problems';
+import {textLimits} from '../rules/limits';
 
 export const MIN_PASSWORD_LENGTH = 10;
 
@@ -10,3 +12,10 @@ export const newPassword = password.refine(
   value => Array.from(value).length >= MIN_PASSWORD_LENGTH,
   asProblem('too_short', MIN_PASSWORD_LENGTH),
 );
+
+export const centerIds = field.ids(1_000);
+
+export const searchQuery = field
+  .line(textLimits.query, 0)
+  .optional()
+  .describe('Words to find in any order, ignoring case and diacritics.');

@@ -45,3 +45,12 @@ export const issuedCode = z.object({
   deliveryId: z.uuid().nullable(),
 });
 export type IssuedCode = z.infer<typeof issuedCode>;
+
+/** `invited` has yet to enrol; `locked` failed to sign in too often. */
+export const accountStatus = z.enum([
+  'invited',
+  'active',
+  'locked',
+  'disabled',
+]);
+export type AccountStatus = z.infer<typeof accountStatus>;

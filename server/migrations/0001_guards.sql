@@ -4,6 +4,12 @@ INSERT INTO feeds (name) VALUES ('directory'), ('ledger');
 
 CREATE UNIQUE INDEX operator_has_one_row ON operator ((true));
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+CREATE INDEX tenants_search ON tenants USING gin (search_text gin_trgm_ops);
+
+CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
+
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- A lease that was terminated before its start holds no days.

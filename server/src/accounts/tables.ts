@@ -5,8 +5,17 @@ import type {
   Role,
 } from '@sanh/common/accounts/models';
 import {sql} from 'drizzle-orm';
-import {check, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {bytes, idList, instant, primaryId} from '../platform/database/columns';
+import {folded} from './textSearch';
 
 /** How a contract names one of its parties. */
 const legalEntity = {
@@ -19,13 +28,24 @@ const legalEntity = {
   email: text(),
 };
 
-export const tenants = pgTable('tenants', {
-  id: primaryId(),
-  ...legalEntity,
-  /** Where it is assigned. Its current leases add to these. */
-  centerIds: idList(),
-  createdAt: instant().notNull(),
-});
+export const tenants = pgTable(
+  'tenants',
+  {
+    id: primaryId(),
+    ...legalEntity,
+    /** Where it is assigned. Its current leases add to these. */
+    centerIds: idList(),
+    searchText: text().generatedAlwaysAs(
+      folded(sql`legal_name || ' ' || tax_code`),
+    ),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    unique('tenants_tax_code').on(table.taxCode),
+    index().on(table.createdAt, table.id),
+    index().using('gin', table.centerIds),
+  ],
+);
 
 /** The operator's own details. There is at most one row. */
 export const operator = pgTable('operator', {
@@ -55,11 +75,17 @@ export const users = pgTable(
     phone: text(),
     sealedTotpSecret: bytes(),
     lastTotpStep: integer().notNull().default(0),
+    searchText: text().generatedAlwaysAs(
+      folded(sql`display_name || ' ' || email`),
+    ),
     disabledAt: instant(),
     createdAt: instant().notNull(),
   },
   table => [
     index().on(table.tenantId),
+    index().on(table.createdAt, table.id),
+    index().on(table.role, table.createdAt, table.id),
+    index().using('gin', table.centerIds),
     check(
       'only_tenant_users_have_a_tenant',
       sql`(${table.role} = 'tenant') = (${table.tenantId} is not null)`,

@@ -11,6 +11,7 @@ const mostInWindow = {
   // An executive may countersign a pile of leases in one sitting.
   signing: 30,
   enrolment: 5,
+  invitation: 3,
   passwordReset: 3,
 };
 

@@ -1,4 +1,5 @@
-import {pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import type {CodeMethod} from '@sanh/common/accounts/models';
+import {integer, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {bytes, instant} from '../../platform/database/columns';
 import {users} from '../tables';
 
@@ -16,3 +17,15 @@ export const oneTimeCodes = pgTable(
   },
   table => [primaryKey({columns: [table.boundTo, table.userId]})],
 );
+
+/** A factor that its user has chosen and has yet to prove. */
+export const enrolments = pgTable('enrolments', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  codeMethod: text().$type<CodeMethod>().notNull(),
+  phone: text(),
+  sealedTotpSecret: bytes(),
+  failures: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

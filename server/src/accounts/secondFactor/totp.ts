@@ -4,6 +4,12 @@ import type {Context} from '../../platform/context';
 const labelOf = (userId: string): string => `totp secret ${userId}`;
 
 /** `key` is the secret in base32, as an authenticator app takes it. */
+export function newTotp(email: string): {key: string; uri: string} {
+  // Authenticator apps differ in how they show a link's diacritics.
+  const totp = new TOTP({issuer: 'Sanh', label: email});
+  return {key: totp.secret.base32, uri: totp.toString()};
+}
+
 export function sealTotpKey(
   {vault}: Context,
   userId: string,

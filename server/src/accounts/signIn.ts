@@ -2,39 +2,27 @@ import {randomUUID} from 'node:crypto';
 import type {Session} from '@sanh/common/accounts/sessionEndpoints';
 import type {Challenge} from '@sanh/common/accounts/signInEndpoints';
 import {eq} from 'drizzle-orm';
-import type {Context} from '../../platform/context';
-import {transact} from '../../platform/database/transaction';
-import {ApiError} from '../../platform/errors';
-import {sha256} from '../../platform/vault';
-import {clearLockout, reserveAttempt} from '../limits/lockout';
-import {passwordMatches} from '../passwords/hashing';
-import {findUserByEmail, lockUser} from '../profile';
-import {checkCode, codeErrors, issueCode} from '../secondFactor/codes';
-import {oneTimeCodes} from '../secondFactor/tables';
-import {startSignIn} from '../sessions/signIns';
-import {users} from '../tables';
+import type {Context} from '../platform/context';
+import {transact} from '../platform/database/transaction';
+import {ApiError} from '../platform/errors';
+import {sha256} from '../platform/vault';
+import {clearLockout, reserveAttempt} from './limits/lockout';
+import {withPassword} from './passwords/withPassword';
+import {checkCode, codeErrors, issueCode} from './secondFactor/codes';
+import {oneTimeCodes} from './secondFactor/tables';
+import {startSignIn} from './sessions/signIns';
+import {users} from './tables';
 
 /** A challenge's id stands for the password, so only its hash is kept. */
 const bindingOf = (challengeId: string): string =>
   `sign-in ${sha256(challengeId)}`;
 
-export async function givePassword(
+export function givePassword(
   ctx: Context,
-  {email, password}: {email: string; password: string},
+  credentials: {email: string; password: string},
 ): Promise<Challenge> {
-  const attempt = await reserveAttempt(ctx, email);
-  const user = await findUserByEmail(ctx, email);
-  const matches = await passwordMatches(password, user?.passwordHash);
-  if (!user || !matches || user.disabledAt)
-    throw attempt.failure('wrong_credentials');
-  await attempt.refund();
-
-  return transact(ctx, async tx => {
-    // The password may have been changed while it was being checked.
-    const {passwordHash} = await lockUser(tx, user.id);
-    if (passwordHash !== user.passwordHash)
-      throw new ApiError('wrong_credentials');
-
+  const claim = {...credentials, refusal: 'wrong_credentials'} as const;
+  return withPassword(ctx, claim, async (tx, user) => {
     const challengeId = randomUUID();
     const issued = await issueCode(tx, {
       userId: user.id,

@@ -1,0 +1,18 @@
+import type {Account, Assignment} from '@sanh/common/accounts/accountEndpoints';
+import {eq} from 'drizzle-orm';
+import {audit} from '../../platform/audit';
+import type {UserContext} from '../../platform/context';
+import {users} from '../tables';
+import {checkAssignment} from './assignment';
+import {changeAccount} from './changeAccount';
+
+export function updateAccount(
+  ctx: UserContext,
+  {id, ...assignment}: Assignment & {id: string},
+): Promise<Account> {
+  return changeAccount(ctx, id, async tx => {
+    const assigned = await checkAssignment(tx, assignment);
+    await tx.db.update(users).set(assigned).where(eq(users.id, id));
+    await audit(tx, 'account.updated', id, assigned);
+  });
+}

@@ -1,0 +1,28 @@
+import type {
+  LegalEntity,
+  OperatorDetails,
+} from '@sanh/common/accounts/tenantEndpoints';
+import {audit} from '../platform/audit';
+import type {Context, UserContext} from '../platform/context';
+import {transact} from '../platform/database/transaction';
+import {found} from '../platform/errors';
+import {announceToManagement} from './announcements';
+import {operator} from './tables';
+
+export async function getOperator({db}: Context): Promise<OperatorDetails> {
+  const [details] = await db.select().from(operator);
+  return {operator: details ?? null};
+}
+
+export function saveOperator(
+  ctx: UserContext,
+  details: LegalEntity,
+): Promise<OperatorDetails> {
+  return transact(ctx, async tx => {
+    await tx.db.insert(operator).values(details).onConflictDoNothing();
+    const saved = found(await tx.db.update(operator).set(details).returning());
+    await audit(tx, 'operator.updated', saved.id, details);
+    await announceToManagement(tx, 'tenants', []);
+    return {operator: saved};
+  });
+}
