@@ -1,6 +1,7 @@
 import type {Context} from '@sanh/server/platform/context';
 import {transact} from '@sanh/server/platform/database/transaction';
 import {deliveries} from '@sanh/server/platform/delivery/tables';
+import {forgetDemoCodes, seedAccounts, seedExecutive} from './accounts';
 import {createStage} from './stage';
 
 /**
@@ -14,7 +15,10 @@ export async function loadDemo(
   await transact(ctx, async tx => {
     const stage = createStage(tx);
     stage.daysAgo(1200);
+    await seedExecutive(stage);
+    await seedAccounts(stage);
 
+    await forgetDemoCodes(stage);
     // Mail about the demo's past would only bury the mail that matters now.
     await tx.db.delete(deliveries);
   });

@@ -10,6 +10,24 @@ CREATE TABLE "message_counts" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "account_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"delivery_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "account_links_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "enrolments" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_method" text NOT NULL,
+	"phone" text,
+	"sealed_totp_secret" "bytea",
+	"failures" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
 	"bound_to" text NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -50,7 +68,9 @@ CREATE TABLE "tenants" (
 	"phone" text,
 	"email" text,
 	"center_ids" uuid[] DEFAULT '{}' NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(translate(legal_name || ' ' || tax_code, 'ĐđÐð', 'dddd'), nfd), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tenants_tax_code" UNIQUE("tax_code")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -68,6 +88,7 @@ CREATE TABLE "users" (
 	"phone" text,
 	"sealed_totp_secret" "bytea",
 	"last_totp_step" integer DEFAULT 0 NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(translate(display_name || ' ' || email, 'ĐđÐð', 'dddd'), nfd), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"disabled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
@@ -223,6 +244,8 @@ CREATE TABLE "feeds" (
 	"position" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "account_links" ADD CONSTRAINT "account_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -239,7 +262,12 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "leases" ADD CONSTRAINT "leases_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leases" ADD CONSTRAINT "leases_center_id_unit_code_units_center_id_code_fk" FOREIGN KEY ("center_id","unit_code") REFERENCES "public"."units"("center_id","code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tenants_created_at_id_index" ON "tenants" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "tenants_center_ids_index" ON "tenants" USING gin ("center_ids");--> statement-breakpoint
 CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_center_ids_index" ON "users" USING gin ("center_ids");--> statement-breakpoint
 CREATE INDEX "stores_center_id_unit_code_index" ON "stores" USING btree ("center_id","unit_code");--> statement-breakpoint
 CREATE INDEX "stores_brand_id_index" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
