@@ -160,6 +160,41 @@ CREATE TABLE "units" (
 	CONSTRAINT "units_center_id_code_pk" PRIMARY KEY("center_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial" integer GENERATED ALWAYS AS IDENTITY (sequence name "invoices_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"external_ref" text,
+	"local_id" uuid,
+	"lease_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"unit_code" text NOT NULL,
+	"period" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"vat_basis_points" integer NOT NULL,
+	"total" bigint NOT NULL,
+	"due_date" date NOT NULL,
+	"paid_amount" bigint DEFAULT 0 NOT NULL,
+	"void_reason" text,
+	"standing" text GENERATED ALWAYS AS (case when void_reason is not null then 'void' when paid_amount >= total then 'paid' when paid_amount > 0 then 'partially_paid' else 'issued' end) STORED NOT NULL,
+	"reminded_urgency" smallint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"external_ref" text NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"void_reason" text,
+	CONSTRAINT "payments_once" UNIQUE("invoice_id","external_ref")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -258,6 +293,8 @@ ALTER TABLE "stores" ADD CONSTRAINT "stores_tenant_id_tenants_id_fk" FOREIGN KEY
 ALTER TABLE "stores" ADD CONSTRAINT "stores_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_center_id_unit_code_units_center_id_code_fk" FOREIGN KEY ("center_id","unit_code") REFERENCES "public"."units"("center_id","code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leases" ADD CONSTRAINT "leases_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leases" ADD CONSTRAINT "leases_center_id_unit_code_units_center_id_code_fk" FOREIGN KEY ("center_id","unit_code") REFERENCES "public"."units"("center_id","code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -270,6 +307,24 @@ CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","cr
 CREATE INDEX "users_center_ids_index" ON "users" USING gin ("center_ids");--> statement-breakpoint
 CREATE INDEX "stores_center_id_unit_code_index" ON "stores" USING btree ("center_id","unit_code");--> statement-breakpoint
 CREATE INDEX "stores_brand_id_index" ON "stores" USING btree ("brand_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_external_ref_index" ON "invoices" USING btree ("external_ref") WHERE "invoices"."external_ref" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_local_id_index" ON "invoices" USING btree ("local_id") WHERE "invoices"."local_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices_by_month" ON "invoices" USING btree ("period","id");--> statement-breakpoint
+CREATE INDEX "invoices_by_month_in_center" ON "invoices" USING btree ("center_id","period","id");--> statement-breakpoint
+CREATE INDEX "invoices_by_month_of_tenant" ON "invoices" USING btree ("tenant_id","period","id");--> statement-breakpoint
+CREATE INDEX "invoices_by_standing" ON "invoices" USING btree ("standing","period","id","due_date");--> statement-breakpoint
+CREATE INDEX "invoices_by_standing_in_center" ON "invoices" USING btree ("center_id","standing","period","id","due_date");--> statement-breakpoint
+CREATE INDEX "invoices_by_standing_of_tenant" ON "invoices" USING btree ("tenant_id","standing","period","id","due_date");--> statement-breakpoint
+CREATE INDEX "unpaid_by_month" ON "invoices" USING btree ("period","id","due_date") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_month_in_center" ON "invoices" USING btree ("center_id","period","id","due_date") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_month_of_tenant" ON "invoices" USING btree ("tenant_id","period","id","due_date") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_due_date" ON "invoices" USING btree ("due_date","id") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_due_date_in_center" ON "invoices" USING btree ("center_id","due_date","id") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_due_date_of_tenant" ON "invoices" USING btree ("tenant_id","due_date","id") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "unpaid_by_reminder" ON "invoices" USING btree ("reminded_urgency","due_date") WHERE standing in ('issued', 'partially_paid');--> statement-breakpoint
+CREATE INDEX "payments_by_time" ON "payments" USING btree ("paid_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_time_in_center" ON "payments" USING btree ("center_id","paid_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_time_of_tenant" ON "payments" USING btree ("tenant_id","paid_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "leases_created_at_id_index" ON "leases" USING btree ("created_at","id");--> statement-breakpoint

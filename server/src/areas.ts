@@ -4,6 +4,7 @@ import {dashboardArea} from './dashboard/area';
 import {directoryArea} from './directory/area';
 import {feesArea} from './fees/area';
 import {inboxArea} from './inbox/area';
+import {integrationArea} from './integration/area';
 import {leasesArea} from './leases/area';
 import {messagesArea} from './messages/area';
 import type {Context} from './platform/context';
@@ -20,6 +21,7 @@ const productAreas = [
   brandsArea,
   inboxArea,
   dashboardArea,
+  integrationArea,
 ];
 
 const fileGuards = productAreas.reduce(

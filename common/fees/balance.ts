@@ -1,0 +1,11 @@
+import type {Invoice} from './models';
+
+type Sums = Pick<Invoice, 'total' | 'paidAmount'>;
+
+export function amountOwed({total, paidAmount}: Sums): number {
+  return Math.max(total - paidAmount, 0);
+}
+
+export function amountOverpaid({total, paidAmount}: Sums): number {
+  return Math.max(paidAmount - total, 0);
+}
