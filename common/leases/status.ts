@@ -17,3 +17,20 @@ export const signedStatuses: readonly LeaseStatus[] = [
   'expired',
   'terminated',
 ];
+
+/** Signed, and neither run out nor ended early. */
+export const runningStatuses: readonly LeaseStatus[] = ['active', 'expiring'];
+
+export const renewableStatuses: readonly LeaseStatus[] = [
+  ...runningStatuses,
+  'expired',
+];
+
+export const historyStatuses: readonly LeaseStatus[] = [
+  'expired',
+  'terminated',
+];
+
+export const openStatuses = leaseStatus.options.filter(
+  status => !historyStatuses.includes(status),
+);

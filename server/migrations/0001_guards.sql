@@ -11,6 +11,7 @@ CREATE INDEX tenants_search ON tenants USING gin (search_text gin_trgm_ops);
 CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
 
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- A lease that was terminated before its start holds no days.
 ALTER TABLE leases ADD CONSTRAINT leases_do_not_overlap EXCLUDE USING gist (
@@ -25,7 +26,10 @@ BEGIN
 END $$;
 
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_log EXECUTE FUNCTION refuse_change();
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON lease_documents EXECUTE FUNCTION refuse_change();
 
+CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON signatures EXECUTE FUNCTION refuse_change();
+CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON signing_rounds EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON leases EXECUTE FUNCTION refuse_change();
 
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON invoices EXECUTE FUNCTION refuse_change();
