@@ -151,7 +151,8 @@ CREATE TABLE "stores" (
 	"pin_y" double precision,
 	"is_service" boolean DEFAULT false NOT NULL,
 	"tenant_id" uuid,
-	"brand_id" uuid
+	"brand_id" uuid,
+	CONSTRAINT "stores_unit" UNIQUE("center_id","unit_code")
 );
 --> statement-breakpoint
 CREATE TABLE "units" (
@@ -371,7 +372,8 @@ CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> st
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_center_ids_index" ON "users" USING gin ("center_ids");--> statement-breakpoint
-CREATE INDEX "stores_center_id_unit_code_index" ON "stores" USING btree ("center_id","unit_code");--> statement-breakpoint
+CREATE INDEX "stores_center_id_id_index" ON "stores" USING btree ("center_id","id");--> statement-breakpoint
+CREATE INDEX "stores_floor_id_index" ON "stores" USING btree ("floor_id");--> statement-breakpoint
 CREATE INDEX "stores_brand_id_index" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_external_ref_index" ON "invoices" USING btree ("external_ref") WHERE "invoices"."external_ref" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_local_id_index" ON "invoices" USING btree ("local_id") WHERE "invoices"."local_id" is not null;--> statement-breakpoint

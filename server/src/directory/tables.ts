@@ -88,7 +88,9 @@ export const stores = pgTable(
       columns: [table.centerId, table.unitCode],
       foreignColumns: [units.centerId, units.code],
     }),
-    index().on(table.centerId, table.unitCode),
+    unique('stores_unit').on(table.centerId, table.unitCode),
+    index().on(table.centerId, table.id),
+    index().on(table.floorId),
     index().on(table.brandId),
   ],
 );

@@ -1,8 +1,10 @@
+import {createGunzip} from 'node:zlib';
 import {hasBody, type Endpoint} from '@sanh/common/api/endpoint';
 import {Router, type Response} from 'express';
 import type {Route} from '../platform/area';
 import type {Context} from '../platform/context';
 import type {FileContent} from '../platform/files/fileStore';
+import {PackedJson} from '../platform/packedJson';
 import {createAdmit} from './admit';
 import {readJson, readUpload, type JsonBody} from './bodies';
 import {requireSignature} from './signedCalls';
@@ -15,10 +17,21 @@ const verbs = {
   DELETE: 'delete',
 } as const;
 
+function sendPacked(response: Response, {gzipped}: PackedJson): void {
+  response.type('json');
+  if (response.req.acceptsEncodings('gzip')) {
+    response.set('content-encoding', 'gzip').send(gzipped);
+  } else {
+    createGunzip().end(gzipped).pipe(response);
+  }
+}
+
 function send(response: Response, {carries}: Endpoint, output: unknown): void {
   if (carries === 'download') {
     const {name, mimeType, bytes} = output as FileContent;
     response.attachment(name).type(mimeType).send(bytes);
+  } else if (output instanceof PackedJson) {
+    sendPacked(response, output);
   } else if (output === undefined) {
     response.status(204).end();
   } else {

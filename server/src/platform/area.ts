@@ -8,6 +8,7 @@ import type {Context, UserContext} from './context';
 import {ApiError} from './errors';
 import type {FileGuards} from './files/downloadFile';
 import type {DailyStep, Job} from './jobs';
+import {PackedJson} from './packedJson';
 
 /** What one part of the product adds to the server. */
 export interface Area {
@@ -43,7 +44,7 @@ type UseCase<E extends Endpoint> = (
   ctx: ContextFor<E>,
   input: CheckedInputOf<E>,
   receive: ReceiveUpload,
-) => Promise<OutputOf<E>>;
+) => Promise<OutputOf<E> | PackedJson>;
 
 /** Pairs every endpoint of a resource with its use case. */
 export function routes<Table extends Record<string, Endpoint>>(
@@ -58,10 +59,10 @@ export function routes<Table extends Record<string, Endpoint>>(
         const checked = checkInput(endpoint.input, input);
         if (!checked.ok)
           throw new ApiError('invalid_input', {fields: checked.problems});
+        const output = await useCase(ctx, checked.value, receive);
+        if (output instanceof PackedJson) return output;
         // Parsing drops whatever the schema does not name, so no column can leak.
-        return endpoint.output.parse(
-          await useCase(ctx, checked.value, receive),
-        );
+        return endpoint.output.parse(output);
       },
     };
   });

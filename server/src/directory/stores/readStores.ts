@@ -1,0 +1,65 @@
+import type {Page, PageRequest} from '@sanh/common/api/paging';
+import type {Store} from '@sanh/common/directory/models';
+import {and, eq, getTableColumns, type SQL} from 'drizzle-orm';
+import {brands, type BrandCopy} from '../../brands/tables';
+import type {Context, UserContext} from '../../platform/context';
+import {mapPage, readPage} from '../../platform/database/paging';
+import {found} from '../../platform/errors';
+import {canSee} from '../../platform/scope';
+import {stores} from '../tables';
+
+type BrandedStore = typeof stores.$inferSelect & {brand: BrandCopy | null};
+
+export function selectStores(
+  {db}: Context,
+  where: SQL | undefined,
+  {order, limit}: {order: SQL[]; limit: number},
+): Promise<BrandedStore[]> {
+  return db
+    .select({...getTableColumns(stores), brand: brands.approved})
+    .from(stores)
+    .leftJoin(brands, eq(brands.id, stores.brandId))
+    .where(where)
+    .orderBy(...order)
+    .limit(limit);
+}
+
+/** What everyone sees: no tenant, and of a brand only its approved copy. */
+export function listingOf(row: BrandedStore): Store {
+  const {brand, brandId, tenantId, ...store} = row;
+  if (!brand || !brandId) return store;
+  return {
+    ...store,
+    brandId,
+    name: brand.name,
+    categoryIds: brand.categoryIds,
+    logoUrl: brand.logoUrl ?? undefined,
+    description: brand.description || undefined,
+    hours: brand.hours.length > 0 ? brand.hours : undefined,
+  };
+}
+
+export async function getStore(
+  ctx: UserContext,
+  {id}: {id: string},
+): Promise<Store> {
+  const row = found(
+    await selectStores(ctx, eq(stores.id, id), {order: [], limit: 1}),
+  );
+  return row.tenantId && canSee(ctx.viewer, row)
+    ? {...listingOf(row), tenantId: row.tenantId}
+    : listingOf(row);
+}
+
+export async function listStores(
+  ctx: Context,
+  {centerId, ...request}: PageRequest & {centerId?: string},
+): Promise<Page<Store>> {
+  const inCenter = centerId ? eq(stores.centerId, centerId) : undefined;
+  const page = await readPage(request, {
+    by: [stores.id],
+    select: window => selectStores(ctx, and(inCenter, window.after), window),
+    keyOf: row => [row.id],
+  });
+  return mapPage(page, listingOf);
+}

@@ -1,0 +1,129 @@
+import {
+  directoryDelta,
+  type DirectoryDelta,
+} from '@sanh/common/directory/models';
+import {
+  and,
+  asc,
+  eq,
+  gt,
+  inArray,
+  notExists,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import {cursorAt, locateCursor, type FeedPlace} from '../platform/changes';
+import type {Context} from '../platform/context';
+import {inSnapshot} from '../platform/database/transaction';
+import {PackedJson} from '../platform/packedJson';
+import {changes} from '../platform/tables';
+import {presentCenters} from './centers/readCenters';
+import {listingOf, selectStores} from './stores/readStores';
+import {categories, centers, stores} from './tables';
+
+const STORES_AT_A_TIME = 2_000;
+
+const allButStores = directoryDelta.omit({stores: true});
+
+function isAfter({feed, position}: FeedPlace): SQL | undefined {
+  return and(eq(changes.feed, feed), gt(changes.position, position));
+}
+
+function changedSince(
+  {db}: Context,
+  id: Column,
+  since: FeedPlace | null,
+): SQL | undefined {
+  if (!since) return undefined;
+  return inArray(
+    id,
+    db.select({id: changes.recordId}).from(changes).where(isAfter(since)),
+  );
+}
+
+async function removedSince(
+  {db}: Context,
+  since: FeedPlace,
+): Promise<string[]> {
+  const gone = [stores, centers, categories].map(table =>
+    notExists(
+      db
+        .select({id: table.id})
+        .from(table)
+        .where(eq(table.id, changes.recordId)),
+    ),
+  );
+  const rows = await db
+    .select({id: changes.recordId})
+    .from(changes)
+    .where(and(isAfter(since), ...gone));
+  return rows.map(row => row.id);
+}
+
+async function* storesAsJson(
+  ctx: Context,
+  since: FeedPlace | null,
+): AsyncGenerator<string> {
+  const changed = changedSince(ctx, stores.id, since);
+  let last: {id: string} | undefined;
+  do {
+    const rows = await selectStores(
+      ctx,
+      and(changed, last && gt(stores.id, last.id)),
+      {
+        order: [asc(stores.id)],
+        limit: STORES_AT_A_TIME,
+      },
+    );
+    if (last && rows.length > 0) yield ',';
+    const listed = directoryDelta.shape.stores.parse(rows.map(listingOf));
+    yield JSON.stringify(listed).slice(1, -1);
+    last = rows[STORES_AT_A_TIME - 1];
+  } while (last);
+}
+
+async function* deltaAsJson(
+  ctx: Context,
+  cursor?: string,
+): AsyncGenerator<string> {
+  const {head, since} = await locateCursor(ctx, 'directory', cursor);
+  const centerRows = await ctx.db
+    .select()
+    .from(centers)
+    .where(changedSince(ctx, centers.id, since))
+    .orderBy(centers.code);
+  const opening = allButStores.parse({
+    cursor: cursorAt(head),
+    whole: !since,
+    centers: await presentCenters(ctx, centerRows),
+    categories: await ctx.db
+      .select()
+      .from(categories)
+      .where(changedSince(ctx, categories.id, since))
+      .orderBy(categories.id),
+    removedIds: since ? await removedSince(ctx, since) : [],
+  });
+  yield `${JSON.stringify(opening).slice(0, -1)},"stores":[`;
+  yield* storesAsJson(ctx, since);
+  yield ']}';
+}
+
+export async function syncDirectory(
+  ctx: Context,
+  {cursor}: {cursor?: string},
+): Promise<DirectoryDelta | PackedJson> {
+  const {head, since} = await locateCursor(ctx, 'directory', cursor);
+  if (since?.position !== head.position) {
+    return inSnapshot(ctx, snapshot =>
+      PackedJson.from(deltaAsJson(snapshot, cursor)),
+    );
+  }
+  return {
+    cursor: cursorAt(head),
+    whole: false,
+    centers: [],
+    categories: [],
+    stores: [],
+    removedIds: [],
+  };
+}
