@@ -3,7 +3,7 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {Glyph, type GlyphName} from '../display/Glyph';
 import {Typography} from '../display/Typography';
 import {brand, tileColors, type TileColor} from '../theme/palette';
-import {radius, space} from '../theme/tokens';
+import {space} from '../theme/tokens';
 import {useEntrance} from '../theme/useEntrance';
 import {Tappable} from './Tappable';
 

@@ -39,7 +39,6 @@ export const general = {
   datePattern: 'dd/mm/yyyy',
   timePattern: 'hh:mm',
   couldNotLoad: 'Could not load this',
-  checkFields: 'Check the highlighted fields.',
   attemptsLeft_one: '{{count}} attempt left.',
   attemptsLeft_other: '{{count}} attempts left.',
   discard: {

@@ -41,7 +41,6 @@ export const general: typeof en = {
   datePattern: 'ngày/tháng/năm',
   timePattern: 'giờ:phút',
   couldNotLoad: 'Không tải được nội dung',
-  checkFields: 'Vui lòng kiểm tra các mục được đánh dấu.',
   attemptsLeft_one: 'Bạn còn {{count}} lần thử.',
   attemptsLeft_other: 'Bạn còn {{count}} lần thử.',
   discard: {
