@@ -6,6 +6,7 @@ import {audit} from '../platform/audit';
 import type {Context, UserContext} from '../platform/context';
 import {transact} from '../platform/database/transaction';
 import {found} from '../platform/errors';
+import {requirePrintable} from '../platform/printable';
 import {announceToManagement} from './announcements';
 import {operator} from './tables';
 
@@ -19,6 +20,7 @@ export function saveOperator(
   details: LegalEntity,
 ): Promise<OperatorDetails> {
   return transact(ctx, async tx => {
+    requirePrintable(details);
     await tx.db.insert(operator).values(details).onConflictDoNothing();
     const saved = found(await tx.db.update(operator).set(details).returning());
     await audit(tx, 'operator.updated', saved.id, details);

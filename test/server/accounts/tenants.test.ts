@@ -3,7 +3,7 @@ import {
   tenantEndpoints as api,
 } from '@sanh/common/accounts/tenantEndpoints';
 import {expect, test} from 'vitest';
-import {legalDetails} from '../../support/accounts';
+import {invite, legalDetails} from '../../support/accounts';
 import {addUser} from '../../support/actors';
 import {addLease, addMall, addTenant} from '../../support/records';
 import {serverForFile} from '../../support/testServer';
@@ -45,6 +45,23 @@ test('staff add a tenant as people type its details', async () => {
     canManage: true,
   });
   expect(await listedFor(staff)).toContain(tenant.id);
+});
+
+test('a character that a contract cannot print is refused by name', async () => {
+  const {executive, tenant} = await addMall(server);
+  const refused = {code: 'unsupported_character', detail: '서'};
+  const details = legalDetails({legalName: 'Công ty 서울', centerIds: []});
+  for (const endpoint of [api.create, operatorEndpoints.save])
+    await expect(executive.call(endpoint, details)).rejects.toMatchObject({
+      fields: {legalName: refused},
+    });
+  await expect(
+    invite(server, executive, {
+      role: 'tenant',
+      tenantId: tenant.id,
+      displayName: '서연',
+    }),
+  ).rejects.toMatchObject({fields: {displayName: refused}});
 });
 
 test('a tax code belongs to one tenant, also in a race', async () => {

@@ -2,6 +2,7 @@ import {audit} from '../../platform/audit';
 import type {Context} from '../../platform/context';
 import {transact} from '../../platform/database/transaction';
 import {found, OperatorError} from '../../platform/errors';
+import {unprintableIn} from '../../platform/printable';
 import {announceAccount} from '../announcements';
 import {changeCredentials, noSecondFactor} from '../credentials';
 import {clearLockout} from '../limits/lockout';
@@ -17,6 +18,12 @@ export function inviteExecutive(
   {email, displayName}: {email: string; displayName: string},
 ): Promise<string> {
   return transact(ctx, async tx => {
+    const character = unprintableIn(displayName);
+    if (character)
+      throw new OperatorError(
+        `Contracts cannot print "${character}": write the name in Latin letters.`,
+      );
+
     const {id, role} = found(
       await tx.db
         .insert(users)

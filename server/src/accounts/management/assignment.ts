@@ -2,6 +2,7 @@ import type {Assignment} from '@sanh/common/accounts/accountEndpoints';
 import {hasCenters, invitableRoles} from '@sanh/common/accounts/roles';
 import type {UserContext} from '../../platform/context';
 import {ApiError, fieldError} from '../../platform/errors';
+import {requirePrintable} from '../../platform/printable';
 import {requireAssignable} from '../assignableCenters';
 import type {UserRow} from '../tables';
 import {findTenant} from '../tenants/readTenants';
@@ -18,6 +19,9 @@ export async function checkAssignment(
 ): Promise<Assigned> {
   if (!invitableRoles(ctx.viewer.role).includes(role))
     throw new ApiError('forbidden');
+  // Contracts print the names of those who sign them.
+  if (role === 'tenant' || role === 'executive')
+    requirePrintable({displayName});
   const unassigned = {displayName, role, tenantId: null, centerIds: []};
 
   if (hasCenters(role)) {

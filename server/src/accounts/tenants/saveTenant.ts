@@ -9,6 +9,7 @@ import {newId} from '../../platform/database/columns';
 import {violates} from '../../platform/database/sqlErrors';
 import {transact, type Transaction} from '../../platform/database/transaction';
 import {ApiError} from '../../platform/errors';
+import {requirePrintable} from '../../platform/printable';
 import {announceToManagement} from '../announcements';
 import {requireAssignable} from '../assignableCenters';
 import {tenants} from '../tables';
@@ -20,7 +21,9 @@ async function writeTenant(
   id: string,
   details: TenantDetails,
 ): Promise<Tenant> {
-  await requireAssignable(tx, details.centerIds);
+  const {centerIds, ...printed} = details;
+  requirePrintable(printed);
+  await requireAssignable(tx, centerIds);
   const formerCenterIds = await centersOfTenant(tx, id);
   try {
     await tx.db
@@ -32,10 +35,7 @@ async function writeTenant(
       ? new ApiError('tax_code_taken')
       : error;
   }
-  await announceToManagement(tx, 'tenants', [
-    ...formerCenterIds,
-    ...details.centerIds,
-  ]);
+  await announceToManagement(tx, 'tenants', [...formerCenterIds, ...centerIds]);
   return getTenant(tx, {id});
 }
 
