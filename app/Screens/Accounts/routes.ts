@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../../Navigation/ScreenTable';
+
+export type AccountRoutes = {Accounts: undefined};
+
+export const accountScreens: Partial<ScreenTable<AccountRoutes>> = {};

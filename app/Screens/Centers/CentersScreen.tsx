@@ -1,0 +1,3 @@
+export function CentersScreen(): null {
+  return null;
+}

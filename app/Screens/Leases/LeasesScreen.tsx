@@ -1,0 +1,3 @@
+export function LeasesScreen(): null {
+  return null;
+}

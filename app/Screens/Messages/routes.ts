@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../../Navigation/ScreenTable';
+
+export type MessageRoutes = {Thread: {id: string}};
+
+export const messageScreens: Partial<ScreenTable<MessageRoutes>> = {};

@@ -1,0 +1,13 @@
+import {useIdleLock} from '../../Hooks/Background/useIdleLock';
+import {useLiveUpdates} from '../../Hooks/Background/useLiveUpdates';
+import {useProfileSync} from '../../Hooks/Background/useProfileSync';
+import {useReconnection} from '../../Hooks/Background/useReconnection';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export function BackgroundWork(): null {
+  useIdleLock();
+  useLiveUpdates();
+  useProfileSync();
+  useReconnection();
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../../Navigation/ScreenTable';
+
+export type SigningRoutes = {Countersign: undefined};
+
+export const signingScreens: Partial<ScreenTable<SigningRoutes>> = {};
