@@ -19,6 +19,15 @@ export default defineConfig({
           expect: {poll: {timeout: 20_000}},
         },
       },
+      {
+        test: {
+          name: 'journeys',
+          include: ['test/journeys/*.test.ts'],
+          globalSetup: 'test/support/buildPreviewOnce.ts',
+          testTimeout: 300_000,
+          hookTimeout: 120_000,
+        },
+      },
     ],
     maxWorkers: 3,
   },

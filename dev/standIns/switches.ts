@@ -31,3 +31,8 @@ export const switches = {
     return () => listeners.delete(listener);
   },
 };
+
+// For scripts that drive the preview without its panel.
+window.addEventListener('switches', event =>
+  switches.set((event as CustomEvent<Partial<Switches>>).detail),
+);

@@ -1,6 +1,6 @@
 import type {SecureStore} from '../../../app/Models/Device';
 
-const PREFIX = 'sanh.secure.';
+export const PREFIX = 'sanh.secure.';
 
 /** A browser has no keystore, so these secrets lie in the open. */
 export const secureStore: SecureStore = {
