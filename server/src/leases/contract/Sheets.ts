@@ -19,14 +19,15 @@ interface Style {
   width?: number;
 }
 
-/** Drops what has no ink, and lets a very long word break without measuring all of it. */
+/** Drops what has no ink, and cuts unbreakable runs, which pdfkit wraps in quadratic time. */
 function forPrint(text: string): string {
   return text
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[\u2028\u2029]/g, '\n')
     .replace(/\t/g, '    ')
     .replace(/[^\S\n]/g, ' ')
-    .replace(/\S{500}/g, '$& ');
+    .replace(/( {80}) +/g, '$1')
+    .replace(/\S{500}|[^\p{L}\n]{500}/gu, '$&\n');
 }
 
 /** A4 pages that set Vietnamese first, with its English beneath in italics. */
