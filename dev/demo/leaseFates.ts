@@ -24,9 +24,14 @@ export type Cast = Record<'staff' | 'tenant' | 'executive', string>;
 
 async function signNext(stage: Stage, lease: Lease): Promise<Lease> {
   const {id} = lease;
-  const {signerEmail, signerName, sha256} = found(lease.signatures.filter(({signedAt}) => !signedAt));
+  const {signerEmail, signerName, sha256} = found(
+    lease.signatures.filter(({signedAt}) => !signedAt),
+  );
   const signer = await stage.as(signerEmail);
-  await openLeaseFile(signer, {ownerId: id, fileId: idOfFile(found(lease.documents).fileUrl)});
+  await openLeaseFile(signer, {
+    ownerId: id,
+    fileId: idOfFile(found(lease.documents).fileUrl),
+  });
   await requestSigningCode(signer, {id});
   await signLease(signer, {
     id,
@@ -39,19 +44,43 @@ async function signNext(stage: Stage, lease: Lease): Promise<Lease> {
   return getLease(signer, {id});
 }
 
-async function recordOnPaper(stage: Stage, cast: Cast, draft: Lease): Promise<Lease> {
+async function recordOnPaper(
+  stage: Stage,
+  cast: Cast,
+  draft: Lease,
+): Promise<Lease> {
   const staff = await stage.as(cast.staff);
   const bytes = await new Sheets(draft.number)
-    .heading({vi: 'BẢN QUÉT HỢP ĐỒNG KÝ GIẤY', en: 'SCAN OF A LEASE SIGNED ON PAPER'})
-    .text(`${draft.tenantName}\n${draft.unitCode}, ${draft.centerName}\n\n${draft.clauses}`)
+    .heading({
+      vi: 'BẢN QUÉT HỢP ĐỒNG KÝ GIẤY',
+      en: 'SCAN OF A LEASE SIGNED ON PAPER',
+    })
+    .text(
+      `${draft.tenantName}\n${draft.unitCode}, ${draft.centerName}\n\n${draft.clauses}`,
+    )
     .finish();
-  const scan = await saveFile(staff, {kind: 'pdf', name: 'Bản quét hợp đồng.pdf', mimeType: 'application/pdf', bytes});
-  const recorded = await recordPaperLease(staff, {...draft, scanUrl: scan.url, signedOn: today(staff)});
+  const scan = await saveFile(staff, {
+    kind: 'pdf',
+    name: 'Bản quét hợp đồng.pdf',
+    mimeType: 'application/pdf',
+    bytes,
+  });
+  const recorded = await recordPaperLease(staff, {
+    ...draft,
+    scanUrl: scan.url,
+    signedOn: today(staff),
+  });
   return confirmPaperLease(await stage.as(cast.executive), recorded);
 }
 
 /** Takes a draft that was made `age` days ago as far as its fate. */
-export async function playOut(stage: Stage, cast: Cast, draft: Lease, fate: Fate, age: number): Promise<Lease> {
+export async function playOut(
+  stage: Stage,
+  cast: Cast,
+  draft: Lease,
+  fate: Fate,
+  age: number,
+): Promise<Lease> {
   if (fate === 'drafted') return draft;
   if (fate === 'onPaper') return recordOnPaper(stage, cast, draft);
 
@@ -67,7 +96,11 @@ export async function playOut(stage: Stage, cast: Cast, draft: Lease, fate: Fate
 
   stage.daysAgo(age - 1.1);
   if (fate === 'declined')
-    return declineLease(tenant, {...sent, reason: 'Đề nghị giảm tiền đặt cọc xuống hai tháng tiền thuê như đã trao đổi.'});
+    return declineLease(tenant, {
+      ...sent,
+      reason:
+        'Đề nghị giảm tiền đặt cọc xuống hai tháng tiền thuê như đã trao đổi.',
+    });
   const halfSigned = await signNext(stage, sent);
   if (fate === 'tenantSigned') return halfSigned;
 
@@ -78,10 +111,17 @@ export async function playOut(stage: Stage, cast: Cast, draft: Lease, fate: Fate
   const decidedAgo = 170;
   stage.daysAgo(decidedAgo);
   return fate === 'renewed'
-    ? playOut(stage, cast, await renewLease(staff, signed), 'signed', decidedAgo)
+    ? playOut(
+        stage,
+        cast,
+        await renewLease(staff, signed),
+        'signed',
+        decidedAgo,
+      )
     : terminateLease(staff, {
         ...signed,
         date: addDays(today(staff), 60),
-        reason: 'Bên thuê chuyển sang gian hàng rộng hơn; hai bên thỏa thuận chấm dứt.',
+        reason:
+          'Bên thuê chuyển sang gian hàng rộng hơn; hai bên thỏa thuận chấm dứt.',
       });
 }

@@ -18,27 +18,68 @@ import type {Stage} from './stage';
 const LEAD_DAYS = 30;
 
 /** A store's unit that no lease names yet: the tenant's namesake, if there is one. */
-async function freeUnit({ctx}: Stage, centerId: string, legalName: string): Promise<string | undefined> {
+async function freeUnit(
+  {ctx}: Stage,
+  centerId: string,
+  legalName: string,
+): Promise<string | undefined> {
   const [store] = await ctx.db
     .select({unitCode: stores.unitCode})
     .from(stores)
-    .leftJoin(leases, and(eq(leases.centerId, stores.centerId), eq(leases.unitCode, stores.unitCode)))
-    .where(and(eq(stores.centerId, centerId), not(stores.isService), isNull(leases.id)))
-    .orderBy(desc(sql`strpos(lower(unaccent(${legalName})), lower(unaccent(${stores.name}))) > 0`), stores.unitCode)
+    .leftJoin(
+      leases,
+      and(
+        eq(leases.centerId, stores.centerId),
+        eq(leases.unitCode, stores.unitCode),
+      ),
+    )
+    .where(
+      and(
+        eq(stores.centerId, centerId),
+        not(stores.isService),
+        isNull(leases.id),
+      ),
+    )
+    .orderBy(
+      desc(
+        sql`strpos(lower(unaccent(${legalName})), lower(unaccent(${stores.name}))) > 0`,
+      ),
+      stores.unitCode,
+    )
     .limit(1);
   return store?.unitCode;
 }
 
-function pricesOf(serial: number): Pick<LeaseTerms, 'areaM2' | 'baseRentPerM2' | 'serviceChargePerM2' | 'depositVnd'> {
+function pricesOf(
+  serial: number,
+): Pick<
+  LeaseTerms,
+  'areaM2' | 'baseRentPerM2' | 'serviceChargePerM2' | 'depositVnd'
+> {
   const areaM2 = 48 + ((serial * 75) % 170) / 2;
   const baseRentPerM2 = 450_000 + ((serial * 7) % 9) * 40_000;
-  return {areaM2, baseRentPerM2, serviceChargePerM2: 90_000, depositVnd: 3 * chargeFor(areaM2, baseRentPerM2)};
+  return {
+    areaM2,
+    baseRentPerM2,
+    serviceChargePerM2: 90_000,
+    depositVnd: 3 * chargeFor(areaM2, baseRentPerM2),
+  };
 }
 
-async function seedTenant(stage: Stage, cast: Cast, plans: LeasePlan[]): Promise<void> {
+async function seedTenant(
+  stage: Stage,
+  cast: Cast,
+  plans: LeasePlan[],
+): Promise<void> {
   const {db} = stage.ctx;
   const staff = await stage.as(cast.staff);
-  const {id: tenantId, legalName, centerIds} = found(await db.select().from(tenants).where(eq(tenants.email, cast.tenant)));
+  const {
+    id: tenantId,
+    legalName,
+    centerIds,
+  } = found(
+    await db.select().from(tenants).where(eq(tenants.email, cast.tenant)),
+  );
   stage.daysAgo(0);
   const present = today(stage.ctx);
 
@@ -51,7 +92,8 @@ async function seedTenant(stage: Stage, cast: Cast, plans: LeasePlan[]): Promise
     const draft = await createLease(staff, {
       tenantId,
       centerId,
-      unitCode: (await freeUnit(stage, centerId, legalName)) ?? `K-${serial + 1}`,
+      unitCode:
+        (await freeUnit(stage, centerId, legalName)) ?? `K-${serial + 1}`,
       startDate: addDays(present, firstDay),
       endDate: addDays(present, lastDay),
       clauses: demoClauses,
@@ -64,7 +106,11 @@ async function seedTenant(stage: Stage, cast: Cast, plans: LeasePlan[]): Promise
 export async function seedLeases(stage: Stage): Promise<void> {
   for (const [region, {staff, tenants: companies}] of demoRegions.entries()) {
     for (const [place, {email}] of companies.entries()) {
-      const cast = {staff: staff.email, tenant: email, executive: demoOperator.email};
+      const cast = {
+        staff: staff.email,
+        tenant: email,
+        executive: demoOperator.email,
+      };
       await seedTenant(stage, cast, leasePlans[region]?.[place] ?? []);
     }
   }
