@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {Glyph, type GlyphName} from '../display/Glyph';
 import {Typography} from '../display/Typography';
 import {usePalette} from '../theme/palette';
@@ -50,11 +54,7 @@ export function ActionButton({
         {backgroundColor: wash},
         style,
       ]}>
-      {busy && (
-        <View aria-hidden>
-          <ActivityIndicator size={20} color={ink} />
-        </View>
-      )}
+      {busy && <ActivityIndicator aria-hidden color={ink} />}
       {!busy && icon && <Glyph name={icon} size={20} color={ink} />}
       <Typography
         variant="strong"

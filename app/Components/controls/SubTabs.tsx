@@ -24,7 +24,7 @@ export function SubTabs<Value extends string>({
   return (
     <View
       role="tablist"
-      style={[styles.track, {backgroundColor: palette.tones.neutral.wash}]}>
+      style={[styles.track, {backgroundColor: palette.hairline}]}>
       {options.map(({value: own, label, count = 0}) => (
         <Tappable
           key={own}

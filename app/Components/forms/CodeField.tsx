@@ -19,7 +19,7 @@ export function CodeField<Values extends FieldValues>(
       inputMode="numeric"
       autoComplete="one-time-code"
       autoCorrect={false}
-      placeholder="••••••"
+      placeholder="––––––"
       style={styles.code}
       {...props}
     />

@@ -28,8 +28,8 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Longer trailing text would squeeze the title, so it goes beneath. */
-const LONGEST_BESIDE_TITLE = 10;
+/** Longer trailing text would squeeze the words, so it goes beneath them. */
+const LONGEST_ASIDE = 10;
 
 export function ListCard({
   title,
@@ -46,7 +46,13 @@ export function ListCard({
   const {t} = useTranslation();
   const {primary} = usePalette();
   const card = [useRaised(), styles.card];
-  const trailsBeneath = trailing.length > (chip ? 0 : LONGEST_BESIDE_TITLE);
+  const trailsBeneath = trailing.length > (chip ? 0 : LONGEST_ASIDE);
+  const hasLines = lines?.some(Boolean);
+  const aside = !!trailing && !trailsBeneath && (
+    <Typography variant="label" tone="muted">
+      {trailing}
+    </Typography>
+  );
 
   const content = (
     <>
@@ -60,11 +66,7 @@ export function ListCard({
           <Typography variant="strong" numberOfLines={3} style={styles.title}>
             {title}
           </Typography>
-          {!!trailing && !trailsBeneath && (
-            <Typography variant="label" tone="muted" style={styles.aside}>
-              {trailing}
-            </Typography>
-          )}
+          {!hasLines && aside}
           {unread && (
             <View
               role="img"
@@ -73,7 +75,14 @@ export function ListCard({
             />
           )}
         </Row>
-        <DetailLines lines={lines} numberOfLines={2} />
+        {hasLines && (
+          <Row gap="sm" align="flex-end">
+            <View style={styles.words}>
+              <DetailLines lines={lines} numberOfLines={2} />
+            </View>
+            {aside}
+          </Row>
+        )}
         {(!!chip || trailsBeneath) && (
           <Row gap="sm" wrap style={styles.foot}>
             {!!chip && (
@@ -113,7 +122,6 @@ const styles = StyleSheet.create({
   leading: {alignSelf: 'flex-start', marginRight: space.sm},
   words: {flex: 1, gap: space.xxs},
   title: {flex: 1},
-  aside: {marginTop: space.xxs},
   dot: {width: 10, height: 10, marginTop: 6, borderRadius: radius.pill},
   foot: {justifyContent: 'space-between', marginTop: 6},
   chips: {maxWidth: '100%'},
