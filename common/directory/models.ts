@@ -80,3 +80,10 @@ export const directoryDelta = z.object({
   removedIds: z.array(z.uuid()),
 });
 export type DirectoryDelta = z.infer<typeof directoryDelta>;
+
+export const unit = z.object({
+  centerId: z.uuid(),
+  code: z.string(),
+  storeId: z.uuid().nullable(),
+});
+export type Unit = z.infer<typeof unit>;

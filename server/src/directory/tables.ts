@@ -30,6 +30,8 @@ export const centers = pgTable('centers', {
   updatedAt: instant().notNull(),
 });
 
+export const BLANK_PLAN = {planFileId: null, width: 1600, height: 1200};
+
 export const floors = pgTable(
   'floors',
   {
@@ -39,8 +41,8 @@ export const floors = pgTable(
       .references(() => centers.id),
     label: text().notNull(),
     planFileId: uuid().references(() => files.id),
-    width: integer().notNull().default(1600),
-    height: integer().notNull().default(1200),
+    width: integer().notNull().default(BLANK_PLAN.width),
+    height: integer().notNull().default(BLANK_PLAN.height),
   },
   table => [unique('floors_label').on(table.centerId, table.label)],
 );

@@ -28,3 +28,9 @@ export function isConnectionLoss(error: unknown): boolean {
     return cause.errors.some(isConnectionLoss);
   return cause instanceof Error && LOST_MESSAGES.test(cause.message);
 }
+
+/** A delete that a foreign key refused. */
+export function isStillReferenced(error: unknown): boolean {
+  const cause = driverError(error);
+  return cause instanceof DatabaseError && cause.code === '23503';
+}

@@ -1,0 +1,20 @@
+import type {ErrorCode} from '@sanh/common/api/errors';
+import {isStillReferenced, violates} from '../platform/database/sqlErrors';
+import {ApiError, fieldError} from '../platform/errors';
+
+/** For a write's `catch`: blames a broken unique constraint on a field. */
+export function asTaken(
+  constraint: string,
+  field: string,
+): (error: unknown) => never {
+  return error => {
+    throw violates(error, constraint) ? fieldError(field, 'taken') : error;
+  };
+}
+
+/** For a delete's `catch`: says that other records still name this one. */
+export function asInUse(code: ErrorCode): (error: unknown) => never {
+  return error => {
+    throw isStillReferenced(error) ? new ApiError(code) : error;
+  };
+}
