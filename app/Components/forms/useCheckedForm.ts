@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useFailureText} from '../../Locales/useFailureText';
 import {useProblemText} from '../../Locales/useProblemText';
-import {toFailure} from '../../Models/Failure';
+import {toFailure, type Failure} from '../../Models/Failure';
 import {checkForm, type ShownFields} from './checkForm';
 import type {Draft} from './useMayDiscard';
 
@@ -32,10 +32,15 @@ export interface CheckedForm<Values extends FieldValues, Output = Values>
 /**
  * A react-hook-form form, checked by the schema that the server uses. Until it
  * is submitted, any watched value may still be undefined or null.
+ *
+ * `failureFields` puts a failure beside a field: `{wrong_code: 'code'}`.
  */
 export function useCheckedForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaults?: NoInfer<DefaultValues<Values>>,
+  failureFields: Partial<
+    Record<Failure['code'], NoInfer<FieldPath<Values>>>
+  > = {},
 ): CheckedForm<Values, Output> {
   const {t} = useTranslation();
   const failureText = useFailureText();
@@ -58,10 +63,14 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   }
 
   function showFailure(error: unknown): void {
-    const {fields = {}} = toFailure(error);
-    if (Object.keys(fields).length > 0)
-      showProblems(fields, failureText(error));
-    else form.setError('root', {message: failureText(error)});
+    const {code, fields = {}} = toFailure(error);
+    const message = failureText(error);
+    if (Object.keys(fields).length > 0) return showProblems(fields, message);
+
+    const name = failureFields[code];
+    const field = name && shown.get(name);
+    form.setError(field ? name : 'root', {message});
+    field?.reveal();
   }
 
   async function checkAndSend(
