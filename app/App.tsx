@@ -10,11 +10,16 @@ import type {World} from './Models/World';
 import {createAppStore} from './Redux/createAppStore';
 import {AppShell} from './Screens/Shell/AppShell';
 import {TouchWatcher} from './Screens/Shell/TouchWatcher';
+import {SavedDirectory} from './Services/Directory/SavedDirectory';
 import type {Services} from './Services/Services';
 
 /** Builds the app around the server and the device that it is handed. */
 export function createApp(world: World): ComponentType {
-  const services: Services = {...world, session: null};
+  const services: Services = {
+    ...world,
+    session: null,
+    directory: new SavedDirectory(world.device.storage, world.serverUrl),
+  };
   const store = createAppStore(services);
 
   return function App(): ReactElement {

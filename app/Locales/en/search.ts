@@ -1,1 +1,5 @@
-export const search = {};
+export const search = {
+  center: 'Center',
+  centers: 'Centers',
+  categories: 'Categories',
+};
