@@ -2,6 +2,7 @@ import type {Context} from '@sanh/server/platform/context';
 import {transact} from '@sanh/server/platform/database/transaction';
 import {deliveries} from '@sanh/server/platform/delivery/tables';
 import {forgetDemoCodes, seedAccounts, seedExecutive} from './accounts';
+import {seedDirectory} from './directory';
 import {seedLeases} from './leases';
 import {createStage} from './stage';
 
@@ -17,6 +18,7 @@ export async function loadDemo(
     const stage = createStage(tx);
     stage.daysAgo(1200);
     await seedExecutive(stage);
+    await seedDirectory(stage, directoryFolder);
     await seedAccounts(stage);
     await seedLeases(stage);
 
