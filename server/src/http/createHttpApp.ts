@@ -9,6 +9,7 @@ import {ApiError} from '../platform/errors';
 import {describeError} from '../platform/log';
 import {answerError} from './answerError';
 import {apiRouter} from './apiRouter';
+import {openApiDocument} from './openApi';
 
 export function createHttpApp(ctx: Context, routes: readonly Route[]): Express {
   const requestLog = pinoHttp({
@@ -33,6 +34,10 @@ export function createHttpApp(ctx: Context, routes: readonly Route[]): Express {
   app.get('/health', async (_, response) => {
     await ctx.pool.query('select 1');
     response.set('cache-control', 'no-store').json({status: 'ok'});
+  });
+  let openApi: object | undefined;
+  app.get(`${API_ROOT}/openapi.json`, (_, response) => {
+    response.json((openApi ??= openApiDocument(routes)));
   });
   app.use(API_ROOT, apiRouter(ctx, routes));
   app.use(() => {
