@@ -23,6 +23,8 @@ export interface Vault {
   open(sealed: Buffer, label: string): Buffer;
 }
 
+export class UnknownKeyError extends Error {}
+
 function idOf(key: Buffer): string {
   return createHmac('sha256', key)
     .update('key id')
@@ -57,7 +59,8 @@ export function createVault({
     open(sealed, label) {
       const keyId = sealed.toString('hex', 0, KEY_ID_END);
       const key = keys.get(keyId);
-      if (!key) throw new Error(`No encryption key has the id ${keyId}`);
+      if (!key)
+        throw new UnknownKeyError(`No encryption key has the id ${keyId}`);
       const decipher = createDecipheriv(
         CIPHER,
         key,

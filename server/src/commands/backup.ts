@@ -1,0 +1,4 @@
+import {backUp} from '../backup/backUp';
+import {runFileCommand} from './fileCommand';
+
+await runFileCommand('backup', backUp);
