@@ -14,6 +14,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/server/**/*.test.ts'],
+          globalSetup: 'test/support/buildServerOnce.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: {poll: {timeout: 20_000}},

@@ -5,7 +5,11 @@ import {inviteExecutive} from '@sanh/server/accounts/invitations/inviteExecutive
 import {inviteUser} from '@sanh/server/accounts/invitations/inviteUser';
 import {saveOperator} from '@sanh/server/accounts/operator';
 import {hashPassword} from '@sanh/server/accounts/passwords/hashing';
-import {newTotp, openTotpKey, sealTotpKey} from '@sanh/server/accounts/secondFactor/totp';
+import {
+  newTotp,
+  openTotpKey,
+  sealTotpKey,
+} from '@sanh/server/accounts/secondFactor/totp';
 import {users} from '@sanh/server/accounts/tables';
 import {createTenant} from '@sanh/server/accounts/tenants/saveTenant';
 import {centers} from '@sanh/server/directory/tables';
@@ -52,7 +56,10 @@ export async function seedExecutive(stage: Stage): Promise<void> {
 
 export async function seedAccounts(stage: Stage): Promise<void> {
   const executive = await stage.as(demoOperator.email);
-  const rows = await stage.ctx.db.select({id: centers.id}).from(centers).orderBy(centers.code);
+  const rows = await stage.ctx.db
+    .select({id: centers.id})
+    .from(centers)
+    .orderBy(centers.code);
   const allCenterIds = rows.map(({id}) => id);
   const share = Math.ceil(allCenterIds.length / demoRegions.length);
 
@@ -62,7 +69,10 @@ export async function seedAccounts(stage: Stage): Promise<void> {
     await addUser(stage, {...staff, role: 'staff', centerIds});
 
     for (const details of tenants) {
-      const tenant = await createTenant(executive, {...details, centerIds: centerIds.slice(0, 2)});
+      const tenant = await createTenant(executive, {
+        ...details,
+        centerIds: centerIds.slice(0, 2),
+      });
       await addUser(stage, {
         role: 'tenant',
         tenantId: tenant.id,
@@ -83,7 +93,11 @@ export async function seedAccounts(stage: Stage): Promise<void> {
 /** A code that the user can spend at the stage's time, in whatever order the demo visits its past. */
 export async function demoCode({ctx}: Stage, email: string): Promise<string> {
   const {id, sealedTotpSecret} = found(
-    await ctx.db.update(users).set({lastTotpStep: 0}).where(eq(users.email, email)).returning(),
+    await ctx.db
+      .update(users)
+      .set({lastTotpStep: 0})
+      .where(eq(users.email, email))
+      .returning(),
   );
   if (!sealedTotpSecret) throw new Error(`${email} has no authenticator`);
   return totpCode(openTotpKey(ctx, id, sealedTotpSecret), ctx.clock.now());

@@ -1,9 +1,29 @@
 import type {LegalEntity} from '@sanh/common/accounts/tenantEndpoints';
 
-type Row = [legalName: string, taxCode: string, address: string, representative: string, email: string];
+type Row = [
+  legalName: string,
+  taxCode: string,
+  address: string,
+  representative: string,
+  email: string,
+];
 
-function company([legalName, taxCode, address, representative, email]: Row): LegalEntity & {email: string} {
-  return {legalName, taxCode, address, representative, representativeTitle: 'Giám đốc', phone: null, email};
+function company([
+  legalName,
+  taxCode,
+  address,
+  representative,
+  email,
+]: Row): LegalEntity & {email: string} {
+  return {
+    legalName,
+    taxCode,
+    address,
+    representative,
+    representativeTitle: 'Giám đốc',
+    phone: null,
+    email,
+  };
 }
 
 export const demoOperator = {
@@ -18,16 +38,58 @@ export const demoOperator = {
 };
 
 const firstTenants: Row[] = [
-  ['Công ty TNHH Cà phê Lá Me', '0199000112', '45 Phan Đình Phùng, phường Ba Đình, Hà Nội', 'Nguyễn Thị Đặng', 'tenant@sanh.example'],
-  ['Công ty Cổ phần Thời trang Lụa Việt An', '0199000223', '102 Hàng Gai, phường Hoàn Kiếm, Hà Nội', 'Đỗ Khánh Linh', 'linh.do@luavietan.example'],
-  ['Công ty TNHH Đồng Hồ Hoà Bình', '0199000334', '7 Trần Nhân Tông, phường Hai Bà Trưng, Hà Nội', 'Vũ Đức Thịnh', 'thinh.vu@hoabinh.example'],
-  ['Hộ kinh doanh Phở Gánh Cô Tư', '001199000445', '23 Bát Đàn, phường Hoàn Kiếm, Hà Nội', 'Bùi Thị Tư', 'tu.bui@phoganh.example'],
+  [
+    'Công ty TNHH Cà phê Lá Me',
+    '0199000112',
+    '45 Phan Đình Phùng, phường Ba Đình, Hà Nội',
+    'Nguyễn Thị Đặng',
+    'tenant@sanh.example',
+  ],
+  [
+    'Công ty Cổ phần Thời trang Lụa Việt An',
+    '0199000223',
+    '102 Hàng Gai, phường Hoàn Kiếm, Hà Nội',
+    'Đỗ Khánh Linh',
+    'linh.do@luavietan.example',
+  ],
+  [
+    'Công ty TNHH Đồng Hồ Hoà Bình',
+    '0199000334',
+    '7 Trần Nhân Tông, phường Hai Bà Trưng, Hà Nội',
+    'Vũ Đức Thịnh',
+    'thinh.vu@hoabinh.example',
+  ],
+  [
+    'Hộ kinh doanh Phở Gánh Cô Tư',
+    '001199000445',
+    '23 Bát Đàn, phường Hoàn Kiếm, Hà Nội',
+    'Bùi Thị Tư',
+    'tu.bui@phoganh.example',
+  ],
 ];
 
 const secondTenants: Row[] = [
-  ['Công ty TNHH Nhà sách Cánh Diều Xanh', '0399000556', '88 Nguyễn Thị Minh Khai, phường Xuân Hoà, TP. Hồ Chí Minh', 'Trần Văn Bình', 'tenant2@sanh.example'],
-  ['Công ty Cổ phần Mỹ phẩm Hương Bưởi', '0399000667', '210 Lê Văn Sỹ, phường Nhiêu Lộc, TP. Hồ Chí Minh', 'Huỳnh Ngọc Mai', 'mai.huynh@huongbuoi.example'],
-  ['Chi nhánh Công ty TNHH Điện máy Sao Khuê', '0399000778-002', '15 Cộng Hoà, phường Tân Sơn Nhất, TP. Hồ Chí Minh', 'Lâm Quốc Huy', 'huy.lam@saokhue.example'],
+  [
+    'Công ty TNHH Nhà sách Cánh Diều Xanh',
+    '0399000556',
+    '88 Nguyễn Thị Minh Khai, phường Xuân Hoà, TP. Hồ Chí Minh',
+    'Trần Văn Bình',
+    'tenant2@sanh.example',
+  ],
+  [
+    'Công ty Cổ phần Mỹ phẩm Hương Bưởi',
+    '0399000667',
+    '210 Lê Văn Sỹ, phường Nhiêu Lộc, TP. Hồ Chí Minh',
+    'Huỳnh Ngọc Mai',
+    'mai.huynh@huongbuoi.example',
+  ],
+  [
+    'Chi nhánh Công ty TNHH Điện máy Sao Khuê',
+    '0399000778-002',
+    '15 Cộng Hoà, phường Tân Sơn Nhất, TP. Hồ Chí Minh',
+    'Lâm Quốc Huy',
+    'huy.lam@saokhue.example',
+  ],
 ];
 
 /** Each half of the centers has its own manager and tenants. A tenant's user is its representative. */

@@ -8,7 +8,7 @@ import {afterAll, beforeEach} from 'vitest';
 import {createScratchDatabase} from '../../dev/databases';
 import {startDevWorld} from '../../dev/devWorld';
 
-const NEVER = '0 0 31 2 *';
+export const NEVER = '0 0 31 2 *';
 
 /** The real server, in this process, on a database of its own. */
 export async function startTestServer(settings = {}) {

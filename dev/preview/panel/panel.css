@@ -21,7 +21,7 @@ body {
 }
 
 #panel {
-  width: 440px;
+  width: 540px;
   max-height: calc(100dvh - 40px);
   overflow: auto;
   font:
