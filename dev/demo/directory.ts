@@ -9,19 +9,19 @@ import {today, type UserContext} from '@sanh/server/platform/context';
 import {saveFile} from '@sanh/server/platform/files/fileStore';
 import {isNotNull, sql} from 'drizzle-orm';
 import {demoOperator} from './companies';
-import {drawPlan} from './directory/drawPlan';
-import {demoSchedule} from './directory/hours';
+import {drawPlan} from './directoryData/drawPlan';
+import {demoSchedule} from './directoryData/hours';
 import {
   layoutAround,
   PLAN,
   ringLayout,
   type Layout,
   type Point,
-} from './directory/layouts';
-import {demoStoresCsv} from './directory/stores';
+} from './directoryData/layouts';
+import {demoStoresCsv} from './directoryData/stores';
 import type {Stage} from './stage';
 
-const OWN_FOLDER = fileURLToPath(new URL('directory/', import.meta.url));
+const OWN_FOLDER = fileURLToPath(new URL('directoryData/', import.meta.url));
 
 function allCenters({db}: UserContext): Promise<{id: string; code: string}[]> {
   return db.select().from(centers).orderBy(centers.code);
