@@ -7,11 +7,11 @@ import type {SearchFilter, SearchHit, SearchResult} from './models';
 import {locationsOf, rowTest, type RowTest} from './Results/locations';
 
 function toHit(index: SearchIndex, {row, evidence}: Match): SearchHit {
-  const {inName, category, unit} = evidence;
+  const {words, category, unit} = evidence;
   const hit: SearchHit = {
     name: index.names.at(row),
     row,
-    words: inName.map(term => term.letters),
+    words,
   };
   if (category !== undefined) hit.categoryId = index.categoryIds.at(category);
   if (unit !== undefined) hit.unitCode = index.unitCodes.at(unit);

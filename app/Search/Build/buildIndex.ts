@@ -41,6 +41,9 @@ export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
   const categoriesByProfile = stores.profiles.map(
     profile => profile.categories,
   );
+  const listingsByProfile = categoriesByProfile.map(own =>
+    Array.from(new Set(own.flatMap(category => lineages[category] ?? []))),
+  );
 
   const rows = yield* sortByKey(stores.rows, byName);
   const units = yield* sortByKey(stores.units, byName);
@@ -49,8 +52,8 @@ export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
   const locations = yield* buildLocations(stores.columns, {
     rowPlaces: placesOf(rows),
     unitPlaces: placesOf(units),
-    categoriesByProfile,
-    lineages,
+    listingsByProfile,
+    categoryCount: categories.length,
   });
 
   const saved = yield* writeIndex({
@@ -63,11 +66,11 @@ export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
     unitKeys: {texts: units.map(unit => unit.key)},
     unitCodes: {texts: units.map(unit => unit.name)},
     categoriesByProfile: flatten(categoriesByProfile),
+    listingsByProfile: flatten(listingsByProfile),
     profileTraits: stores.profiles.map(profile => profile.traits),
     phraseWords: yield* buildWordTable(phrases, wordPlaces),
     phraseCategories: phrases.map(phrase => phrase.category),
     categoryIds: {texts: categoryIds},
-    lineages: flatten(lineages),
     centerIds: {texts: centers.map(center => center.id)},
     floorIds: {texts: floorIds},
     floorCenters: centers.flatMap(({floors}, at) => floors.map(() => at)),

@@ -6,8 +6,8 @@ import type {StoreColumns} from './stores';
 interface Catalog {
   rowPlaces: Int32Array;
   unitPlaces: Int32Array;
-  categoriesByProfile: number[][];
-  lineages: number[][];
+  listingsByProfile: number[][];
+  categoryCount: number;
 }
 
 type LocationColumns = Pick<
@@ -15,7 +15,7 @@ type LocationColumns = Pick<
   | 'floorsByRow'
   | 'locationUnits'
   | 'locationProfiles'
-  | 'rowsByUnit'
+  | 'rowGapsByUnit'
   | 'rowsByCategory'
 >;
 
@@ -23,17 +23,13 @@ type LocationColumns = Pick<
 function* listRowsByCategory(
   rows: Int32Array,
   profiles: Int32Array,
-  {categoriesByProfile, lineages}: Catalog,
+  {listingsByProfile, categoryCount}: Catalog,
 ): Steps<number[][]> {
-  const lists = lineages.map((): number[] => []);
-  const listsByProfile = categoriesByProfile.map(categories =>
-    categories
-      .flatMap(own => lineages[own] ?? [])
-      .map(category => lists[category] ?? []),
-  );
+  const lists = Array.from({length: categoryCount}, (): number[] => []);
   let row = -1;
   let profile = -1;
-  function addRow(list: number[]): void {
+  function addRow(category: number): void {
+    const list = lists[category] ?? [];
     if (list.length === 0 || list[list.length - 1] !== row) list.push(row);
   }
   yield* inSlices(rows.length, NUMBERS_PER_STEP, (start, end) => {
@@ -41,10 +37,29 @@ function* listRowsByCategory(
       if (rows[at] === row && profiles[at] === profile) continue;
       row = rows[at] ?? 0;
       profile = profiles[at] ?? 0;
-      listsByProfile[profile]?.forEach(addRow);
+      listingsByProfile[profile]?.forEach(addRow);
     }
   });
   return lists;
+}
+
+/** By location: how far its row is from the last one with the same unit. */
+function* gapsWithinUnits(
+  rows: Int32Array,
+  units: Int32Array,
+  unitCount: number,
+): Steps<Int32Array> {
+  const lastRows = new Int32Array(unitCount);
+  const gaps = new Int32Array(rows.length);
+  yield* inSlices(rows.length, NUMBERS_PER_STEP, (start, end) => {
+    for (let at = start; at < end; at++) {
+      const row = rows[at] ?? 0;
+      const unit = units[at] ?? 0;
+      gaps[at] = row - (lastRows[unit] ?? 0);
+      lastRows[unit] = row;
+    }
+  });
+  return gaps;
 }
 
 /** Puts the stores in order of row, and lists the rows by unit and category. */
@@ -61,14 +76,15 @@ export function* buildLocations(
   const rows = yield* pick(storeRows, positions);
   const units = yield* pick(unitPlaces, yield* pick(stores.units, positions));
   const profiles = yield* pick(stores.profiles, positions);
+  const gaps = yield* gapsWithinUnits(rows, units, unitPlaces.length);
   const byUnit = yield* groupPositions(units, unitPlaces.length);
   return {
     floorsByRow: {starts, values: yield* pick(stores.floors, positions)},
     locationUnits: units,
     locationProfiles: profiles,
-    rowsByUnit: {
+    rowGapsByUnit: {
       starts: byUnit.starts,
-      values: yield* pick(rows, byUnit.positions),
+      values: yield* pick(gaps, byUnit.positions),
     },
     rowsByCategory: flatten(yield* listRowsByCategory(rows, profiles, catalog)),
   };

@@ -1,13 +1,12 @@
-import type {Lists} from '../Format/lists';
-import type {Reading, Term} from '../Query/terms';
+import type {Reading} from '../Query/terms';
 import type {RowTest} from '../Results/locations';
 import {NO_MATCH, Penalty} from './ranks';
 
 /** Why rows matched. */
 export interface Evidence {
   reading: Reading;
-  /** The terms that the name holds. */
-  inName: Term[];
+  /** Those of its words that the name holds. */
+  words: string[];
   category?: number;
   unit?: number;
 }
@@ -52,13 +51,6 @@ export class Shortlist {
     this.byRow.set(row, match);
     this.groupOf(rank).push(match);
     if (this.byRow.size >= this.limit) this.setBar();
-  }
-
-  offerAll(rows: Lists, list: number, rank: number, evidence: Evidence): void {
-    const end = rows.start(list + 1);
-    for (let at = rows.start(list); at < end && rank < this.bar; at++) {
-      this.offer(rows.values.at(at), rank, evidence);
-    }
   }
 
   /** What `find` offers ranks as corrected, and must be below `ceiling`. */

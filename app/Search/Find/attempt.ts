@@ -1,5 +1,5 @@
 import type {SearchIndex} from '../Format/layout';
-import type {Reading, Term} from '../Query/terms';
+import type {Reading} from '../Query/terms';
 import type {Shortlist} from './Shortlist';
 
 /** What a finder needs to try one reading of the query. */
@@ -9,6 +9,4 @@ export interface Attempt {
   /** The query as typed. */
   text: string;
   reading: Reading;
-  /** The reading's terms, with the last as the beginning of a word. */
-  typing: Term[];
 }

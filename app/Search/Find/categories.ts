@@ -1,7 +1,8 @@
 import type {Term} from '../Query/terms';
 import type {Attempt} from './attempt';
-import {penaltyOf, Tier, tierOf} from './ranks';
-import {visitMatches} from './wordMatches';
+import {visitCandidates} from './candidates';
+import {NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
+import {rankWords} from './rankWords';
 
 /** By the tier that a phrase would have if it were a store's name. */
 const CATEGORY_TIERS: Record<number, number> = {
@@ -12,28 +13,40 @@ const CATEGORY_TIERS: Record<number, number> = {
 };
 
 /** The stores of the categories whose name or keyword holds the whole query. */
-export function findByCategory({index, reading, typing, list}: Attempt): void {
+export function findByCategory({index, reading, list}: Attempt): void {
+  function offerMembers(category: number, rank: number): void {
+    const {start, values} = index.rowsByCategory;
+    const evidence = {reading, words: [], category};
+    const end = start(category + 1);
+    for (let at = start(category); at < end && rank < list.bar; at++) {
+      list.offer(values.at(at), rank, evidence);
+    }
+  }
+
   function find(terms: Term[], bestLeft: number): void {
     if (bestLeft >= list.bar) return;
-    visitMatches(
-      index.phraseWords,
-      terms,
-      reading.hasAccents,
-      (phrase, fit) => {
-        const category = index.phraseCategories.at(phrase);
-        const tier = CATEGORY_TIERS[tierOf(fit)] ?? Tier.scatteredInCategory;
-        list.offerAll(index.rowsByCategory, category, tier + penaltyOf(fit), {
-          reading,
-          inName: [],
-          category,
-        });
-        // Phrases come shortest first: after one longer than the query, none equals it.
-        if (tierOf(fit) === Tier.hasWords) bestLeft = Tier.inCategory;
-        return bestLeft < list.bar;
-      },
-    );
+    const offered = new Map<number, number>();
+    visitCandidates(index.phraseWords, terms, phrase => {
+      const fit = rankWords(
+        index.phraseWords,
+        phrase,
+        terms,
+        reading.hasAccents,
+      );
+      if (fit === NO_MATCH) return true;
+      const category = index.phraseCategories.at(phrase);
+      const tier = CATEGORY_TIERS[tierOf(fit)] ?? Tier.scatteredInCategory;
+      const rank = tier + penaltyOf(fit);
+      if (rank < (offered.get(category) ?? list.bar)) {
+        offered.set(category, rank);
+        offerMembers(category, rank);
+      }
+      // Phrases come shortest first, so past a longer one none equals the query.
+      if (tierOf(fit) === Tier.hasWords) bestLeft = Tier.inCategory;
+      return bestLeft < list.bar;
+    });
   }
 
   find(reading.terms, Tier.category);
-  find(typing, Tier.beginsCategory);
+  find(reading.typing, Tier.beginsCategory);
 }

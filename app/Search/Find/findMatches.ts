@@ -3,8 +3,8 @@ import {readMangled} from '../Query/mangled';
 import {readRawKeys} from '../Query/rawKeys';
 import {
   asWhole,
+  isTelling,
   toReading,
-  unfinished,
   type Reading,
   type Term,
 } from '../Query/terms';
@@ -15,75 +15,93 @@ import {findByCategory} from './categories';
 import {findByName} from './names';
 import {findByNameAndCategory} from './namesInCategories';
 import {findAbbreviated, findInsideNames} from './pieces';
-import {NO_MATCH, Penalty, Tier, tierOf} from './ranks';
+import {isFirm, isWholeWords, NO_MATCH, Penalty, Tier} from './ranks';
 import type {Shortlist} from './Shortlist';
 import {findByUnit} from './units';
+
+/** A query of more words is pasted text, and is only looked for as a name. */
+const MOST_TYPED_WORDS = 16;
 
 /** Names lose their `&` with other punctuation, but people spell it out. */
 function isAmpersand({letters}: Term): boolean {
   return letters === 'and' || letters === 'va';
 }
 
-/** Tries the query as typed, then the corrections that the outcome calls for. */
+function retry({index, list, text}: Attempt, reading: Reading): Attempt {
+  return {index, list, text, reading};
+}
+
+function findByWords(attempt: Attempt): void {
+  findByName(attempt);
+  const {terms, correction} = attempt.reading;
+  if (terms.length > MOST_TYPED_WORDS) return;
+  if (terms.some(isAmpersand) && !terms.every(isAmpersand)) {
+    const others = terms.filter(term => !isAmpersand(term));
+    findByName(retry(attempt, toReading(attempt.index, others, correction)));
+  }
+  findByCategory(attempt);
+  findByNameAndCategory(attempt);
+}
+
+/** Once anything has been found, a correction counts only if it beats `rank`. */
+function findCorrected(
+  attempt: Attempt,
+  readings: Reading[],
+  rank: number,
+): void {
+  if (readings.length === 0) return;
+  const {list} = attempt;
+  list.withCorrection(list.best === NO_MATCH ? NO_MATCH : rank, () =>
+    readings.forEach(reading => findByWords(retry(attempt, reading))),
+  );
+}
+
+/** Each guess is made only if all before it found nothing as good. */
+function findByGuesses(attempt: Attempt): void {
+  const {index, list, reading} = attempt;
+  const asTyped = tierOf(list.best);
+  const isUnderWay = asTyped === Tier.beginningAndCategory;
+
+  findCorrected(attempt, readRawKeys(index, reading), Penalty.otherAccent);
+  if (isUnderWay) return;
+  if (!isFirm(list.best)) {
+    findCorrected(
+      attempt,
+      readMangled(index, reading),
+      Tier.startsWithBeginning,
+    );
+  }
+  if (asTyped <= Tier.respacedBeginning || isWholeWords(list.best)) return;
+  // One word may be both: `mext` is Telex for `mẽt…`, and a slip for Next.
+  if (isFirm(list.best) && reading.terms.length > 1) return;
+  if (asTyped > Tier.abbreviated) findAbbreviated(attempt);
+  const typos = readTypos(index, reading, list.best === NO_MATCH);
+  findCorrected(attempt, typos, Tier.startsWithWords);
+}
+
+function findEveryWay(attempt: Attempt): void {
+  const {list, reading} = attempt;
+  findByWords(attempt);
+  findByUnit(attempt);
+  findInsideNames(attempt);
+  if (isWholeWords(list.best) || list.bar <= Penalty.corrected) return;
+  if (reading.terms.length <= MOST_TYPED_WORDS) findByGuesses(attempt);
+}
+
 export function findMatches(
   index: SearchIndex,
   text: string,
   list: Shortlist,
 ): void {
-  function attemptFor(reading: Reading): Attempt {
-    return {
-      index,
-      list,
-      text,
-      reading,
-      typing: unfinished(index, reading.terms),
-    };
-  }
+  const terms = splitWords(text).map(word => asWhole(index, word));
+  const attempt = {index, list, text, reading: toReading(index, terms)};
+  if (terms.length === 0) return findInsideNames(attempt);
+  findEveryWay(attempt);
 
-  function find(attempt: Attempt): void {
-    findByName(attempt);
-    const {terms, correction} = attempt.reading;
-    if (terms.some(isAmpersand) && !terms.every(isAmpersand)) {
-      const others = terms.filter(term => !isAmpersand(term));
-      findByName(attemptFor(toReading(others, correction)));
-    }
-    findByCategory(attempt);
-    findByNameAndCategory(attempt);
-  }
-
-  /** Once anything has been found, a correction counts only if it beats `tier`. */
-  function correct(readings: Reading[], tier: number): void {
-    if (readings.length === 0) return;
-    list.withCorrection(list.best === NO_MATCH ? NO_MATCH : tier, () =>
-      readings.forEach(reading => find(attemptFor(reading))),
-    );
-  }
-
-  const typed = toReading(splitWords(text).map(word => asWhole(index, word)));
-  const asTyped = attemptFor(typed);
-  if (typed.joined) {
-    find(asTyped);
-    findByUnit(asTyped);
-  }
-
-  const foundAsTyped = list.best < Tier.wordsAndPartOfCategory;
-  if (list.best >= Tier.startsWithBeginning && Penalty.corrected < list.bar) {
-    correct(readRawKeys(index, typed), Penalty.otherAccent);
-  }
-  if (list.best >= Penalty.otherAccent) {
-    correct(readMangled(index, typed), Tier.startsWithBeginning);
-  }
-  const isFirm = list.best < Penalty.otherAccent;
-  if (!foundAsTyped && !isFirm) findAbbreviated(asTyped);
-  findInsideNames(asTyped);
-  // `gatz` is Telex for the beginning of many names, but a slip for all of Fatz.
-  if (
-    !foundAsTyped &&
-    !(
-      isFirm &&
-      (tierOf(list.best) < Tier.startsWithBeginning || typed.terms.length > 1)
-    )
-  ) {
-    correct(readTypos(index, typed), Tier.startsWithWords);
+  // The first letter of a new word says too little to empty the list.
+  const isJustBegun =
+    terms.length > 1 && !attempt.reading.typing.every(isTelling);
+  if (list.best === NO_MATCH && isJustBegun) {
+    findEveryWay(retry(attempt, toReading(index, terms.slice(0, -1))));
   }
 }

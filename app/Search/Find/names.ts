@@ -1,10 +1,11 @@
 import type {SearchIndex} from '../Format/layout';
-import {startingWith} from '../Format/texts';
+import {startingWith} from '../Format/sortedTexts';
 import type {Span} from '../models';
 import {isKnown, type Reading} from '../Query/terms';
 import type {Attempt} from './attempt';
+import {visitCandidates} from './candidates';
 import {beginningPenalty, NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
-import {rankWords, visitMatches} from './wordMatches';
+import {leadingPenalty, rankWords} from './rankWords';
 
 /** Where the spaces differ, only the accents of the whole can be compared. */
 function respacedPenalty(
@@ -38,52 +39,51 @@ function findWholeNames(
     else if (rank === NO_MATCH) {
       rank = Tier.respacedName + respacedPenalty(index, row, reading);
     }
-    list.offer(row, rank, {reading, inName: terms});
+    list.offer(row, rank, {reading, words: reading.words});
   }
 }
 
 function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
   const {terms, hasAccents} = reading;
   if (!terms.every(isKnown)) return;
-  const evidence = {reading, inName: terms};
+  const evidence = {reading, words: reading.words};
+  const bestOther = terms.length > 1 ? Tier.reorderedName : Tier.hasWords;
 
-  function offerBegun(row: number, rank: number): boolean {
+  function offerBegun(row: number): boolean {
     if (row >= begun.end) return false;
-    const inRun = tierOf(rank) === Tier.hasWords;
-    list.offer(
-      row,
-      inRun ? Tier.startsWithWords + penaltyOf(rank) : rank,
-      evidence,
-    );
+    let rank = rankWords(index.nameWords, row, terms, hasAccents);
+    if (tierOf(rank) === Tier.hasWords) {
+      rank = Tier.startsWithWords + penaltyOf(rank);
+    }
+    list.offer(row, rank, evidence);
     return Tier.startsWithWords < list.bar;
   }
 
-  if (begun.start < begun.end) {
-    visitMatches(index.nameWords, terms, hasAccents, offerBegun, begun.start);
+  function offerOther(row: number): boolean {
+    if (row >= begun.start && row < begun.end) return true;
+    const rank = rankWords(index.nameWords, row, terms, hasAccents);
+    list.offer(row, rank < bestOther ? bestOther : rank, evidence);
+    return bestOther < list.bar;
   }
-  if (Tier.hasWords >= list.bar) return;
-  visitMatches(index.nameWords, terms, hasAccents, (row, rank) => {
-    list.offer(row, rank < Tier.hasWords ? Tier.hasWords : rank, evidence);
-    return Tier.hasWords < list.bar;
-  });
+
+  if (begun.start < begun.end) {
+    visitCandidates(index.nameWords, terms, offerBegun, begun.start);
+  }
+  if (bestOther < list.bar) {
+    visitCandidates(index.nameWords, terms, offerOther);
+  }
 }
 
 /** `pizza h` for Pizza Hut and, more loosely, `pizzah`. */
-function findBeginnings(
-  {index, reading, typing, list}: Attempt,
-  begun: Span,
-): void {
-  const {terms, hasAccents} = reading;
-  const evidence = {reading, inName: terms};
-  for (
-    let row = begun.start;
-    row < begun.end && Tier.startsWithBeginning < list.bar;
-    row++
-  ) {
-    const rank = rankWords(index.nameWords, row, typing, hasAccents);
-    if (tierOf(rank) === Tier.hasBeginning) {
-      list.offer(row, Tier.startsWithBeginning + penaltyOf(rank), evidence);
-    } else if (Tier.respacedBeginning < list.bar && !reading.correction) {
+function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
+  const {typing, hasAccents, correction} = reading;
+  const evidence = {reading, words: reading.words};
+  for (let row = begun.start; row < begun.end; row++) {
+    if (Tier.startsWithBeginning >= list.bar) return;
+    const penalty = leadingPenalty(index.nameWords, row, typing, hasAccents);
+    if (penalty !== NO_MATCH) {
+      list.offer(row, Tier.startsWithBeginning + penalty, evidence);
+    } else if (Tier.respacedBeginning < list.bar && !correction) {
       list.offer(
         row,
         Tier.respacedBeginning + respacedPenalty(index, row, reading),
@@ -92,8 +92,12 @@ function findBeginnings(
     }
   }
   if (Tier.hasBeginning >= list.bar) return;
-  visitMatches(index.nameWords, typing, hasAccents, (row, rank) => {
-    list.offer(row, rank, evidence);
+  visitCandidates(index.nameWords, typing, row => {
+    list.offer(
+      row,
+      rankWords(index.nameWords, row, typing, hasAccents),
+      evidence,
+    );
     return Tier.hasBeginning < list.bar;
   });
 }

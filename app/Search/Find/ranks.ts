@@ -7,8 +7,8 @@ export const Tier = {
   wholeName: 2,
   respacedName: 4,
   startsWithWords: 6,
-  hasWords: 8,
-  reorderedName: 10,
+  reorderedName: 8,
+  hasWords: 10,
   unit: 12,
   category: 14,
   startsWithBeginning: 16,
@@ -22,12 +22,12 @@ export const Tier = {
   unitBeginning: 32,
 
   // Loose matches follow all of the above, whatever their penalties.
-  respacedBeginning: 1000,
-  wordsAndPartOfCategory: 2000,
-  beginningAndCategory: 2002,
-  abbreviated: 2004,
-  scatteredInCategory: 2006,
-  insideName: 3000,
+  respacedBeginning: 1040,
+  wordsAndPartOfCategory: 2042,
+  beginningAndCategory: 2044,
+  abbreviated: 2046,
+  scatteredInCategory: 2048,
+  insideName: 3050,
 } as const;
 
 export const Penalty = {
@@ -42,13 +42,22 @@ export const Penalty = {
 
 export const NO_MATCH = 10_000;
 
-/** The tier of a rank that is not loose. */
-export function tierOf(rank: number): number {
-  return (rank % Penalty.missingAccent) & ~Penalty.spelling;
+/** Penalties take a rank's hundreds and its lowest bit; tiers take the rest. */
+export function penaltyOf(rank: number): number {
+  return (rank % 1000) - (rank % 100) + (rank & 1);
 }
 
-export function penaltyOf(rank: number): number {
-  return rank - tierOf(rank);
+export function tierOf(rank: number): number {
+  return rank - penaltyOf(rank);
+}
+
+/** Not loose, and with no accent contradicted. */
+export function isFirm(rank: number): boolean {
+  return rank < Penalty.otherAccent;
+}
+
+export function isWholeWords(rank: number): boolean {
+  return isFirm(rank) && tierOf(rank) < Tier.startsWithBeginning;
 }
 
 const SPELLING = Accent.stroke | SPELLED_WITH_Y;
@@ -65,9 +74,10 @@ export function wordPenalty(
 ): number {
   const differing = typed ^ written;
   if (differing === 0) return 0;
-  if (!queryHasAccents) {
+  // A bare `mi` more often begins Minh than it spells Mỹ.
+  if (typed === 0 && written & SPELLED_WITH_Y) return Penalty.missingAccent;
+  if (!queryHasAccents)
     return differing & SPELLED_WITH_Y ? Penalty.spelling : 0;
-  }
   return (
     beginningPenalty(typed, written) ||
     (typed & ~SPELLING && differing & ~SPELLING

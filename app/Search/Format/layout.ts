@@ -2,6 +2,7 @@ import type {Steps} from '../Build/steps';
 import {seal, unseal, type Section} from './envelope';
 import {readLists, writeLists, type FlatLists, type Lists} from './lists';
 import {readNumbers, writeNumbers, type Numbers} from './numbers';
+import {asSorted, type SortedTexts} from './sortedTexts';
 import {readTexts, writeTexts, type Texts} from './texts';
 
 /**
@@ -11,10 +12,10 @@ import {readTexts, writeTexts, type Texts} from './texts';
  */
 const LAYOUT = {
   /** The folded words of all names and categories, sorted. */
-  words: 'texts',
+  words: 'sortedTexts',
 
   /** By row: the folded name without spaces. Rows are sorted by it. */
-  keys: 'texts',
+  keys: 'sortedTexts',
   names: 'texts',
   nameWords: 'wordTable',
   /** The rows in Vietnamese alphabetical order. */
@@ -26,11 +27,14 @@ const LAYOUT = {
   locationProfiles: 'numbers',
 
   /** By unit: the folded code without punctuation. Units are sorted by it. */
-  unitKeys: 'texts',
+  unitKeys: 'sortedTexts',
   unitCodes: 'texts',
-  rowsByUnit: 'lists',
+  /** By unit: its rows, each as the gap from the last, which takes less room. */
+  rowGapsByUnit: 'lists',
 
+  /** By profile: its own categories, and those with all that are above them. */
   categoriesByProfile: 'lists',
+  listingsByProfile: 'lists',
   profileTraits: 'numbers',
 
   /** By phrase, from the shortest; a name goes before a keyword as long. */
@@ -38,8 +42,6 @@ const LAYOUT = {
   phraseCategories: 'numbers',
 
   categoryIds: 'texts',
-  /** By category: itself and those above it. */
-  lineages: 'lists',
   /** By category: its rows and those of the categories below it. */
   rowsByCategory: 'lists',
 
@@ -71,6 +73,7 @@ export type IndexData = Columns<{
   wordTable: WordTable<FlatLists, Int32Array>;
   lists: FlatLists;
   texts: {texts: readonly string[]};
+  sortedTexts: {texts: readonly string[]};
 }>;
 
 /** The columns as views of the saved string. */
@@ -79,6 +82,7 @@ export type SearchIndex = {readonly saved: string} & Columns<{
   wordTable: WordTable;
   lists: Lists;
   texts: Texts;
+  sortedTexts: SortedTexts;
 }>;
 
 const COLUMN_NAMES = Object.keys(LAYOUT) as ColumnName[];
@@ -123,7 +127,8 @@ export function restoreIndex(saved: string): SearchIndex | undefined {
     accents: numbers(),
     users: lists(),
   });
-  const read = {numbers, lists, texts, wordTable};
+  const sortedTexts = (): SortedTexts => asSorted(texts());
+  const read = {numbers, lists, texts, sortedTexts, wordTable};
 
   const index: Record<string, unknown> = {saved};
   for (const name of COLUMN_NAMES) index[name] = read[LAYOUT[name]]();

@@ -1,5 +1,5 @@
 import type {Steps} from '../Build/steps';
-import {firstAbove, writeNumbers, type Numbers} from './numbers';
+import {writeNumbers, type Numbers} from './numbers';
 
 /** Lists of numbers, laid end to end in one column. */
 export interface Lists {
@@ -35,11 +35,4 @@ export function listAt({start, values}: Lists, list: number): number[] {
     items.push(values.at(at));
   }
   return items;
-}
-
-/** For lists in ascending order. */
-export function listHas(lists: Lists, list: number, value: number): boolean {
-  const start = lists.start(list);
-  const above = firstAbove(lists.values, value, start, lists.start(list + 1));
-  return above > start && lists.values.at(above - 1) === value;
 }

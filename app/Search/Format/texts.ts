@@ -1,5 +1,4 @@
 import {forEach, type Steps} from '../Build/steps';
-import type {Span} from '../models';
 import type {Section} from './envelope';
 import {firstAbove, writeNumbers, type Numbers} from './numbers';
 
@@ -51,39 +50,4 @@ export function positionOf(texts: Texts, text: string): number {
     position = texts.nextWith(text, position + 1);
   }
   return position;
-}
-
-function firstFrom(
-  {at}: Texts,
-  text: string,
-  start: number,
-  end: number,
-): number {
-  while (start < end) {
-    const middle = (start + end) >> 1;
-    if (at(middle) < text) start = middle + 1;
-    else end = middle;
-  }
-  return start;
-}
-
-export function sortedPositionOf(texts: Texts, text: string): number {
-  const first = firstFrom(texts, text, 0, texts.length);
-  return first < texts.length && texts.at(first) === text ? first : NONE;
-}
-
-/** In a sorted column, the texts that begin with `prefix`. */
-export function startingWith(texts: Texts, prefix: string): Span {
-  const {at, length} = texts;
-  const start = firstFrom(texts, prefix, 0, length);
-  // Most spans are short, so the end is sought in doubling strides.
-  const beyond = prefix + '\uffff';
-  let inside = start;
-  let probe = start;
-  while (probe < length && at(probe) < beyond) {
-    inside = probe + 1;
-    probe += inside - start;
-  }
-  const end = firstFrom(texts, beyond, inside, probe < length ? probe : length);
-  return {start, end};
 }

@@ -24,6 +24,12 @@ const VNI_ACCENTS: Record<string, number> = {
   9: Accent.stroke,
 };
 
+/** Empty for a word with no tone. */
+export function telexToneKey(accents: number): string {
+  const keys = Object.keys(TELEX_TONES);
+  return keys.find(key => accents & (TELEX_TONES[key] ?? 0)) ?? '';
+}
+
 /** What a Telex keyboard makes of these keys: `suwax` is `sữa`. */
 export function readTelex(keys: string): Word {
   let letters = '';
@@ -48,6 +54,11 @@ export function readTelex(keys: string): Word {
     }
   }
   return toWord(letters, accents);
+}
+
+/** A second tone key would undo the first, so no one types one on purpose. */
+export function looksLikeTelex(keys: string): boolean {
+  return !/[aeiouyw].*[sfrxjz].*[sfrxjz]/.test(keys);
 }
 
 export function looksLikeVni(keys: string): boolean {

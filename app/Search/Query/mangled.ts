@@ -1,8 +1,15 @@
-import {Accent, TONES} from '@sanh/common/rules/vietnamese';
+import {Accent} from '@sanh/common/rules/vietnamese';
 import type {SearchIndex} from '../Format/layout';
-import {startingWith} from '../Format/texts';
-import {readTelex} from './keyboards';
-import {asWhole, makesSense, toReading, type Reading, type Term} from './terms';
+import {startingWith} from '../Format/sortedTexts';
+import {readTelex, telexToneKey} from './keyboards';
+import {
+  asWhole,
+  isAccented,
+  toReading,
+  unknownTerms,
+  type Reading,
+  type Term,
+} from './terms';
 import {toWord} from './words';
 
 const MOST_READINGS = 8;
@@ -22,6 +29,7 @@ function possibleBeginnings({letters, accents}: Term): string[] {
 /** The indexed words that a Telex keyboard would turn into this term. */
 function sourcesOf(index: SearchIndex, term: Term): Term[] {
   const left = readTelex(term.letters).letters;
+  const toneKey = telexToneKey(term.accents);
   const whole: string[] = [];
   const begun: string[] = [];
   for (const beginning of possibleBeginnings(term)) {
@@ -29,8 +37,8 @@ function sourcesOf(index: SearchIndex, term: Term): Term[] {
     for (let word = start; word < end; word++) {
       const keys = index.words.at(word);
       if (keys.length < term.letters.length || keys === term.letters) continue;
-      const {letters, accents} = readTelex(keys);
-      if (term.accents & TONES && !(accents & TONES)) continue;
+      if (!keys.includes(toneKey)) continue;
+      const {letters} = readTelex(keys);
       if (letters === left) whole.push(keys);
       else if (left.length >= SHORTEST_BEGINNING && letters.startsWith(left)) {
         begun.push(keys);
@@ -47,23 +55,21 @@ function sourcesOf(index: SearchIndex, term: Term): Term[] {
 export function readMangled(index: SearchIndex, typed: Reading): Reading[] {
   const {terms, hasAccents} = typed;
   if (!hasAccents) return [];
-  const sensible = terms.map((term, at) =>
-    makesSense(index, term, at === terms.length - 1),
-  );
+  const unknown = unknownTerms(typed);
   // A long query of real words is Vietnamese, not an accident of the keyboard.
-  if (terms.length > LONGEST_BY_ACCIDENT && !sensible.includes(false))
-    return [];
+  if (unknown.length === 0 && terms.length > LONGEST_BY_ACCIDENT) return [];
 
   let choices: Term[][] = [[]];
-  terms.forEach((term, at) => {
+  terms.forEach(term => {
     if (choices.length === 0) return;
-    const options = sensible[at] && !term.accents ? [] : sourcesOf(index, term);
-    if (sensible[at]) options.push(term);
+    const isUnknown = unknown.includes(term);
+    const options = isUnknown || isAccented(term) ? sourcesOf(index, term) : [];
+    if (!isUnknown) options.push(term);
     choices = choices
       .flatMap(chosen => options.map(option => chosen.concat(option)))
       .slice(0, MOST_READINGS);
   });
   return choices
-    .map(chosen => toReading(chosen, 'keyboard'))
-    .filter(reading => reading.joined !== typed.joined);
+    .filter(chosen => chosen.some((term, at) => term !== terms[at]))
+    .map(chosen => toReading(index, chosen, 'keyboard'));
 }

@@ -1,7 +1,8 @@
 import type {SearchIndex} from '../Format/layout';
-import {NONE, sortedPositionOf, startingWith} from '../Format/texts';
+import {sortedPositionOf, startingWith} from '../Format/sortedTexts';
+import {NONE} from '../Format/texts';
 import type {Correction} from '../models';
-import {joinLetters, SPELLED_WITH_Y, type Word} from './words';
+import {SPELLED_WITH_Y, type Word} from './words';
 
 /** A word of the query, with the span of the sorted words that it stands for. */
 export interface Term extends Word {
@@ -15,6 +16,9 @@ export interface Term extends Word {
 export interface Reading {
   /** Each as a whole word. */
   terms: Term[];
+  /** The same, but with the last as the beginning of a word. */
+  typing: Term[];
+  words: string[];
   /** All its letters, without spaces. */
   joined: string;
   hasAccents: boolean;
@@ -30,47 +34,48 @@ export function asWhole(
   return {letters, key, accents, start, end, isWhole: true};
 }
 
-export function asBeginning(
-  {words}: SearchIndex,
-  {letters, key, accents}: Word,
-): Term {
+export function asBeginning({words}: SearchIndex, whole: Term): Term {
+  const {letters, key, accents} = whole;
   const {start: first, end} = startingWith(words, letters);
-  const start = first < end && words.at(first) === letters ? first + 1 : first;
+  const start = first === whole.start ? first + 1 : first;
   return {letters, key, accents, start, end, isWhole: false};
-}
-
-/** The same terms, but for the last, which is still being typed. */
-export function unfinished(index: SearchIndex, terms: Term[]): Term[] {
-  return terms.map((term, at) =>
-    at === terms.length - 1 ? asBeginning(index, term) : term,
-  );
 }
 
 export function isKnown(term: Term): boolean {
   return term.start < term.end;
 }
 
-/** Whether a term is an indexed word or, being the last, begins one. */
-export function makesSense(
-  index: SearchIndex,
-  term: Term,
-  isLast: boolean,
-): boolean {
-  return isKnown(term) || (isLast && isKnown(asBeginning(index, term)));
+/** A single letter begins too many words to base a guess on. */
+export function isTelling(term: Term): boolean {
+  return term.isWhole || term.letters.length > 1;
 }
 
-function isAccented({accents}: Term): boolean {
+export function isAccented({accents}: Word): boolean {
   return (accents & ~SPELLED_WITH_Y) !== 0;
 }
 
 export function toReading(
+  index: SearchIndex,
   terms: Term[],
   correction?: Correction['kind'],
 ): Reading {
+  const last = terms.length - 1;
+  const words = terms.map(term => term.letters);
   return {
     terms,
-    joined: joinLetters(terms),
+    typing: terms.map((term, at) =>
+      at === last ? asBeginning(index, term) : term,
+    ),
+    words,
+    joined: words.join(''),
     hasAccents: terms.some(isAccented),
     correction,
   };
+}
+
+/** The terms that are not an indexed word nor, if last, the beginning of one. */
+export function unknownTerms({terms, typing}: Reading): Term[] {
+  return terms.filter(
+    (term, at) => !isKnown(term) && !isKnown(typing[at] ?? term),
+  );
 }

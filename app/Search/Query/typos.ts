@@ -1,13 +1,13 @@
-import {visitMatches} from '../Find/wordMatches';
+import {countUsers, visitCandidates} from '../Find/candidates';
 import type {SearchIndex} from '../Format/layout';
-import {listAt} from '../Format/lists';
-import {NONE, startingWith, type Texts} from '../Format/texts';
+import {startingWith, type SortedTexts} from '../Format/sortedTexts';
+import {NONE} from '../Format/texts';
 import {Slip, slipBetween} from './slips';
 import {
   asWhole,
-  makesSense,
+  isTelling,
   toReading,
-  unfinished,
+  unknownTerms,
   type Reading,
   type Term,
 } from './terms';
@@ -17,6 +17,10 @@ import {toWord} from './words';
 const SHORTEST_ALONE = 3;
 const SHORTEST_UNFINISHED = 4;
 const MOST_READINGS = 8;
+/** Words that the typed one would only begin are tried up to this many. */
+const ENOUGH_READINGS = 3;
+/** In names. Beside a commoner word, looking up similar words is quicker. */
+const RARE = 20;
 
 type Visit = (word: number) => void;
 
@@ -30,7 +34,11 @@ function swap(text: string, at: number): string {
 }
 
 /** Wherever the slip is, the rest of the word is intact and can be looked up. */
-function visitSimilarWords(words: Texts, typed: string, visit: Visit): void {
+function visitSimilarWords(
+  words: SortedTexts,
+  typed: string,
+  visit: Visit,
+): void {
   function beginning(text: string): void {
     const {start, end} = startingWith(words, text);
     for (let word = start; word < end; word++) visit(word);
@@ -55,14 +63,17 @@ function visitSimilarWords(words: Texts, typed: string, visit: Visit): void {
   holding(typed.slice(1), 0, words.length);
 }
 
-/** The words of the names that have all the other terms. */
+/** The words of the names that are likely to have the other terms. */
 function visitWordsBeside(
   {nameWords}: SearchIndex,
   others: Term[],
   visit: Visit,
 ): void {
-  visitMatches(nameWords, others, false, row => {
-    listAt(nameWords.words, row).forEach(visit);
+  const {start, values} = nameWords.words;
+  visitCandidates(nameWords, others, row => {
+    for (let at = start(row), end = start(row + 1); at < end; at++) {
+      visit(values.at(at));
+    }
     return true;
   });
 }
@@ -70,50 +81,78 @@ function visitWordsBeside(
 /** The words that may have been meant, the likeliest first. */
 function wordsMeant(
   index: SearchIndex,
-  terms: Term[],
+  {terms, typing}: Reading,
   suspect: Term,
-  isUnknown: boolean,
+  {isUnknown, mayBeUnfinished}: {isUnknown: boolean; mayBeUnfinished: boolean},
 ): string[] {
   const typed = suspect.letters;
   const isLast = suspect === terms[terms.length - 1];
-  const mayGoOn = isLast && typed.length >= SHORTEST_UNFINISHED;
-  const costs = new Map<string, number>();
+  const isLong = typed.length >= SHORTEST_UNFINISHED;
+  const mayGoOn =
+    mayBeUnfinished &&
+    isLast &&
+    typed.length + terms.length > SHORTEST_UNFINISHED;
+  const seen = new Set<number>();
+  const found: {word: string; cost: number}[] = [];
 
   function consider(position: number): void {
+    if (seen.has(position)) return;
+    seen.add(position);
     const word = index.words.at(position);
     const slip = slipBetween(typed, word, mayGoOn);
     if (slip === Slip.none || word === typed) return;
     const inWhole = slipBetween(typed, word, false);
-    costs.set(word, inWhole === Slip.none ? Slip.none + slip : inWhole);
+    found.push({
+      word,
+      cost: inWhole === Slip.none ? Slip.none + slip : inWhole,
+    });
   }
 
-  const others = terms.filter(term => term !== suspect);
-  visitWordsBeside(index, others, consider);
-  if (!isLast) visitWordsBeside(index, unfinished(index, others), consider);
-  if (costs.size === 0 && isUnknown && typed.length >= SHORTEST_ALONE) {
+  function lookBeside(all: Term[]): void {
+    const others = all.filter(term => term !== suspect);
+    const isNarrow = (term: Term): boolean =>
+      isLong ? countUsers(index.nameWords, term) <= RARE : isTelling(term);
+    if (others.length > 1 || others.some(isNarrow)) {
+      visitWordsBeside(index, others, consider);
+    }
+  }
+
+  lookBeside(terms);
+  if (found.length === 0 && !isLast) lookBeside(typing);
+  const isWorthSeeking = isLong
+    ? isUnknown || terms.length === 2
+    : typed.length === SHORTEST_ALONE && terms.length === 1;
+  if (found.length === 0 && isWorthSeeking) {
     visitSimilarWords(index.words, typed, consider);
   }
-  return Array.from(costs)
-    .sort((a, b) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1))
-    .slice(0, MOST_READINGS)
-    .map(entry => entry[0]);
+  return found
+    .sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1))
+    .filter(
+      ({cost}, at) => at < (cost < Slip.none ? MOST_READINGS : ENOUGH_READINGS),
+    )
+    .map(({word}) => word);
 }
 
 /** Readings that mend one slip in one word. */
-export function readTypos(index: SearchIndex, {terms}: Reading): Reading[] {
-  const unknown = terms.filter(
-    (term, at) => !makesSense(index, term, at === terms.length - 1),
-  );
+export function readTypos(
+  index: SearchIndex,
+  typed: Reading,
+  mayBeUnfinished: boolean,
+): Reading[] {
+  const unknown = unknownTerms(typed);
   if (unknown.length > 1) return [];
-  return (unknown.length > 0 ? unknown : terms)
+  return (unknown.length > 0 ? unknown : typed.terms)
     .filter(suspect => suspect.letters.length > 1)
     .flatMap(suspect =>
-      wordsMeant(index, terms, suspect, unknown.length > 0).map(word => {
+      wordsMeant(index, typed, suspect, {
+        isUnknown: unknown.length > 0,
+        mayBeUnfinished,
+      }).map(word => {
         const mended = asWhole(index, toWord(word, suspect.accents));
-        return toReading(
-          terms.map(term => (term === suspect ? mended : term)),
-          'typo',
+        const terms = typed.terms.map(term =>
+          term === suspect ? mended : term,
         );
+        return toReading(index, terms, 'typo');
       }),
     );
 }

@@ -38,7 +38,11 @@ export function splitWords(text: string): Word[] {
   let letters = '';
   let accents = 0;
   for (let at = 0; at <= text.length; at++) {
-    const character = text[at] ?? ' ';
+    const character = (at < text.length && text[at]) || ' ';
+    if (character >= 'a' && character <= 'z') {
+      letters += character;
+      continue;
+    }
     if (character !== ' ') {
       const letter = letterOf(character);
       if (isLetter(letter.base)) {

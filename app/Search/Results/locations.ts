@@ -45,9 +45,7 @@ function locationTest(index: SearchIndex, filter: SearchFilter): LocationTest {
     if (isService !== undefined && isService !== service) return false;
     return (
       category === undefined ||
-      listAt(index.categoriesByProfile, profile).some(own =>
-        listAt(index.lineages, own).includes(category),
-      )
+      listAt(index.listingsByProfile, profile).includes(category)
     );
   }
 

@@ -1,10 +1,9 @@
 import type {WordTable} from '../Format/layout';
-import {firstAbove} from '../Format/numbers';
 import type {Term} from '../Query/terms';
 import {beginningPenalty, NO_MATCH, Tier, wordPenalty} from './ranks';
 
 /** One bit marks each word that a term has taken. Later words are not read. */
-export const MOST_WORDS = 31;
+const MOST_WORDS = 31;
 
 /** Ranks a name or phrase in which every term finds a word of its own. */
 export function rankWords(
@@ -24,7 +23,7 @@ export function rankWords(
   let inRun = true;
   let allWhole = true;
 
-  for (let at = 0, term = terms[0]; term; term = terms[++at]) {
+  for (const term of terms) {
     const penaltyFor = term.isWhole ? wordPenalty : beginningPenalty;
     let least = NO_MATCH;
     let chosen = 0;
@@ -45,7 +44,7 @@ export function rankWords(
     }
     if (least === NO_MATCH) return NO_MATCH;
     if (least > penalty) penalty = least;
-    inRun &&= at === 0 || chosen === previous + 1;
+    inRun &&= taken === 0 || chosen === previous + 1;
     allWhole &&= term.isWhole;
     taken |= 1 << chosen;
     previous = chosen;
@@ -59,66 +58,22 @@ function tierFor(inRun: boolean, allWhole: boolean, noneLeft: boolean): number {
   return inRun ? Tier.hasWords : Tier.scatteredWords;
 }
 
-function hasWord(
-  {words}: WordTable,
+/** The penalty, if the terms are a name's first words. */
+export function leadingPenalty(
+  {words, accents}: WordTable,
   text: number,
-  {start, end}: Term,
-): boolean {
-  const wordAt = words.values.at;
-  for (
-    let at = words.start(text), last = words.start(text + 1);
-    at < last;
-    at++
-  ) {
-    const word = wordAt(at);
-    if (word >= start && word < end) return true;
-  }
-  return false;
-}
-
-export function useCount({users}: WordTable, {start, end}: Term): number {
-  return start < end ? users.start(end) - users.start(start) : 0;
-}
-
-/**
- * Visits the names or phrases that have all the terms, for as long as `visit`
- * returns true. Only the users of the rarest term are read, and the next rarest
- * term weeds them out. With whole terms, the visit can begin at `from`.
- */
-export function visitMatches(
-  table: WordTable,
   terms: Term[],
   hasAccents: boolean,
-  visit: (text: number, rank: number) => boolean,
-  from = 0,
-): void {
-  let rarest: Term | undefined;
-  let nextRarest: Term | undefined;
-  let fewest = Infinity;
-  let nextFewest = Infinity;
-  for (let at = 0, term = terms[0]; term; term = terms[++at]) {
-    const count = useCount(table, term);
-    if (count === 0) return;
-    if (count < fewest) {
-      nextRarest = rarest;
-      nextFewest = fewest;
-      rarest = term;
-      fewest = count;
-    } else if (count < nextFewest) {
-      nextRarest = term;
-      nextFewest = count;
-    }
+): number {
+  let at = words.start(text);
+  if (words.start(text + 1) - at < terms.length) return NO_MATCH;
+  let penalty = 0;
+  for (const term of terms) {
+    const word = words.values.at(at);
+    if (word < term.start || word >= term.end) return NO_MATCH;
+    const penaltyFor = term.isWhole ? wordPenalty : beginningPenalty;
+    const cost = penaltyFor(term.accents, accents.at(at++), hasAccents);
+    if (cost > penalty) penalty = cost;
   }
-  if (!rarest) return;
-
-  const {start, values} = table.users;
-  const end = start(rarest.end);
-  let at = start(rarest.start);
-  if (from > 0) at = firstAbove(values, from - 1, at, end);
-  for (; at < end; at++) {
-    const text = values.at(at);
-    if (nextRarest && !hasWord(table, text, nextRarest)) continue;
-    const rank = rankWords(table, text, terms, hasAccents);
-    if (rank !== NO_MATCH && !visit(text, rank)) return;
-  }
+  return penalty;
 }

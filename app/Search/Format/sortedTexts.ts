@@ -1,0 +1,46 @@
+import type {Span} from '../models';
+import {NONE, type Texts} from './texts';
+
+/** Every search passes the same few texts, so each eighth is kept once read. */
+const SIGNPOST_GAP = 8;
+
+export interface SortedTexts extends Texts {
+  /** How many texts sort before this one. */
+  countBefore: (text: string) => number;
+}
+
+export function asSorted({length, at, nextWith}: Texts): SortedTexts {
+  const signposts = new Array<string | undefined>(
+    Math.ceil(length / SIGNPOST_GAP) + 1,
+  );
+  const longestStride = (2 ** Math.floor(Math.log2(length))) | 0;
+
+  function countBefore(text: string): number {
+    let count = 0;
+    for (let stride = longestStride; stride > 0; stride >>= 1) {
+      const next = count + stride;
+      if (next > length) continue;
+      const passed =
+        stride < SIGNPOST_GAP
+          ? at(next - 1)
+          : (signposts[next / SIGNPOST_GAP] ??= at(next - 1));
+      if (passed < text) count = next;
+    }
+    return count;
+  }
+
+  return {length, at, nextWith, countBefore};
+}
+
+export function sortedPositionOf(texts: SortedTexts, text: string): number {
+  const position = texts.countBefore(text);
+  return position < texts.length && texts.at(position) === text
+    ? position
+    : NONE;
+}
+
+export function startingWith(texts: SortedTexts, prefix: string): Span {
+  const start = texts.countBefore(prefix);
+  const isEmpty = start === texts.length || !texts.at(start).startsWith(prefix);
+  return {start, end: isEmpty ? start : texts.countBefore(prefix + '\uffff')};
+}
