@@ -15,7 +15,7 @@ import {findByCategory} from './categories';
 import {findByName} from './names';
 import {findByNameAndCategory} from './namesInCategories';
 import {findAbbreviated, findInsideNames} from './pieces';
-import {isFirm, isWholeWords, NO_MATCH, Penalty, Tier} from './ranks';
+import {isFirm, isWholeWords, NO_MATCH, Penalty, Tier, tierOf} from './ranks';
 import type {Shortlist} from './Shortlist';
 import {findByUnit} from './units';
 
