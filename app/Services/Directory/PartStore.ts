@@ -98,7 +98,7 @@ export class PartStore {
   }
 
   /** Removes old generations, and what a failed or killed commit left behind. */
-  private async sweep(): Promise<void> {
+  async sweep(): Promise<void> {
     const manifest = await this.savedManifest();
     const inUse = new Set(
       manifest ? partsOf(manifest).flatMap(part => this.keysOf(part)) : [],

@@ -110,7 +110,7 @@ export class SavedDirectory {
     if (index) {
       this.current.set({manifest, outline, index});
       await giveWay();
-      if (isIntact(savedIndex)) return;
+      if (isIntact(savedIndex)) return this.parts.sweep();
       this.current.set(undefined);
     }
     const base = await this.withStores({manifest, outline});
