@@ -1,4 +1,5 @@
 import type {IncomingMessage} from 'node:http';
+import {unescape} from 'node:querystring';
 import {promisify} from 'node:util';
 import {byteLimits, inMegabytes} from '@sanh/common/rules/limits';
 import express, {type Request, type Response} from 'express';
@@ -10,6 +11,8 @@ export interface JsonBody {
   fields?: object;
   raw?: Buffer;
 }
+
+const PERCENT_ENCODED = /^(?:[\w.!~*'()-]|%[0-9A-F]{2})+$/;
 
 const rawBodies = new WeakMap<IncomingMessage, Buffer>();
 
@@ -31,6 +34,11 @@ export async function readJson(
   };
 }
 
+/** React Native percent-encodes a file's name; other clients send it as it is. */
+function decodeFileName(sent: string): string {
+  return PERCENT_ENCODED.test(sent) ? unescape(sent) : sent;
+}
+
 export async function readUpload(
   request: Request,
   response: Response,
@@ -48,5 +56,8 @@ export async function readUpload(
       : fieldError('file', 'invalid');
   }
   if (!request.file) throw fieldError('file', 'required');
-  return {name: request.file.originalname, bytes: request.file.buffer};
+  return {
+    name: decodeFileName(request.file.originalname),
+    bytes: request.file.buffer,
+  };
 }

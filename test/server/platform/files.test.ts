@@ -34,6 +34,16 @@ test('an upload is stored encrypted, and only its uploader can fetch it', async 
   expect((await executive.send(file.url)).status).toBe(404);
 });
 
+test.each([
+  ['H%E1%BB%A3p%20%C4%91%E1%BB%93ng.jpg', 'Hợp đồng.jpg'],
+  ['Gi%E1%BA%A3m%2050%25.jpg', 'Giảm 50%.jpg'],
+  ['Giảm 50%.jpg', 'Giảm 50%.jpg'],
+  ['a%00.jpg', 'photo'],
+])('an upload sent as %s is named %s', async (sent, name) => {
+  const file = await tenantUser.upload('photo', await jpeg(), sent);
+  expect(file.name).toBe(name);
+});
+
 test('a photo is turned upright, fitted to 1600 pixels and stripped of metadata', async () => {
   const sideways = await sharp(await jpeg(3200, 1600))
     .withMetadata({orientation: 6})
