@@ -33,6 +33,7 @@ const phoneLibraries = {
     'react-native-localize',
     'react-native-pdf',
     'react-native-permissions',
+    'react-native-share',
     'react-native-webview',
   ],
   message: 'Only Services/Device/ imports a library that needs a phone.',
@@ -41,6 +42,49 @@ const react = {
   group: ['react', 'react-*', '@react*/*', '@reduxjs/*'],
   message: 'This code is plain TypeScript.',
 };
+
+// The preview and the tests have all of these, so only a phone would fail.
+const message = 'A phone cannot be counted on to have this.';
+const absentGlobals = [
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMException',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'ReadableStream',
+  'sessionStorage',
+  'structuredClone',
+  'TextDecoder',
+  'window',
+];
+const absentStatics = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  URL: ['canParse', 'parse'],
+};
+const absentMethods = [
+  'getReader',
+  'isWellFormed',
+  'throwIfAborted',
+  'toSorted',
+  'toWellFormed',
+];
 
 const forbid = (files, ...patterns) => ({
   files,
@@ -103,6 +147,23 @@ export default defineConfig(
     files: ['app/**/*.js'],
     languageOptions: {globals: globals.jest},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    files: ['{app,common}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...absentGlobals.map(name => ({name, message})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(absentStatics).flatMap(([object, properties]) =>
+          properties.map(property => ({object, property, message})),
+        ),
+        ...absentMethods.map(property => ({property, message})),
+      ],
+    },
   },
   forbid(['common/**'], standIns, server, app, react),
   forbid(['server/**'], standIns, app),
