@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Shelf} from '../layout/Shelf';
 import {space} from '../theme/tokens';
 import {FilterChip} from './FilterChip';
 import type {Option, OptionValue} from './Option';
@@ -14,7 +15,6 @@ interface Props<Value extends OptionValue> {
   children?: ReactNode;
 }
 
-/** Reaches past a page's side margins, so that chips scroll off the edge. */
 export function ChipBar<Value extends OptionValue>({
   options,
   value,
@@ -23,12 +23,7 @@ export function ChipBar<Value extends OptionValue>({
   children,
 }: Props<Value>): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={[styles.chips, styles.margins]}>
+    <Shelf>
       {children}
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map(option => (
@@ -42,12 +37,10 @@ export function ChipBar<Value extends OptionValue>({
           />
         ))}
       </View>
-    </ScrollView>
+    </Shelf>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg},
-  margins: {paddingHorizontal: space.lg},
   chips: {flexDirection: 'row', gap: space.sm},
 });

@@ -11,8 +11,8 @@ interface Props {
   selected: boolean;
   onPress: () => void;
   icon?: GlyphName;
-  /** A toggle by default; `radio` is one of a set; `button` opens a list. */
-  role?: 'checkbox' | 'radio' | 'button';
+  /** A toggle by default; `radio` is one of a set; `button` opens a list; `link` leads on. */
+  role?: 'checkbox' | 'radio' | 'button' | 'link';
   disabled?: boolean;
 }
 
@@ -35,7 +35,7 @@ export function FilterChip({
     <Tappable
       role={role}
       aria-label={label}
-      aria-checked={opensList ? undefined : selected}
+      aria-checked={opensList || role === 'link' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
       style={styles.target}>
