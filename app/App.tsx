@@ -10,7 +10,7 @@ import type {World} from './Models/World';
 import {createAppStore} from './Redux/createAppStore';
 import {AppShell} from './Screens/Shell/AppShell';
 import {TouchWatcher} from './Screens/Shell/TouchWatcher';
-import {SavedDirectory} from './Services/Directory/SavedDirectory';
+import {openDirectoryServices} from './Services/Directory/directoryServices';
 import type {Services} from './Services/Services';
 
 /** Builds the app around the server and the device that it is handed. */
@@ -18,7 +18,7 @@ export function createApp(world: World): ComponentType {
   const services: Services = {
     ...world,
     session: null,
-    directory: new SavedDirectory(world.device.storage, world.serverUrl),
+    ...openDirectoryServices(world),
   };
   const store = createAppStore(services);
 

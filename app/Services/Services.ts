@@ -1,12 +1,11 @@
 import {CallFailed} from '../Models/Failure';
 import type {World} from '../Models/World';
-import type {SavedDirectory} from './Directory/SavedDirectory';
+import type {DirectoryServices} from './Directory/directoryServices';
 import type {UserSession} from './Session/UserSession';
 
 /** What thunks and hooks work with: the outside world, and who is signed in. */
-export interface Services extends World {
+export interface Services extends World, DirectoryServices {
   session: UserSession | null;
-  directory: SavedDirectory;
 }
 
 export function requireSession({session}: Services): UserSession {

@@ -6,7 +6,6 @@ import {nextGeneration, type Base, type Generation} from './generation';
 import {observable} from './observable';
 import type {Outline} from './outline';
 import {PartStore} from './PartStore';
-import {storageRoot} from './storageRoot';
 import {giveWay, inTimeSlices} from './timeSlices';
 
 /** Asks the server what changed since a cursor or, without one, for everything. */
@@ -53,8 +52,8 @@ export class SavedDirectory {
   private queue = Promise.resolve();
   private waitingSync?: Promise<void>;
 
-  constructor(storage: KeyValueStorage, serverUrl: string) {
-    this.parts = new PartStore(storage, storageRoot(serverUrl, 'copy'));
+  constructor(storage: KeyValueStorage, root: string) {
+    this.parts = new PartStore(storage, root);
     this.opened = this.enqueue(() => this.open());
   }
 

@@ -15,6 +15,8 @@ export interface Outline {
   /** In Vietnamese alphabetical order, as are the categories. */
   centers: Center[];
   categories: Category[];
+  /** The categories that services are in, from the most common. */
+  serviceCategoryIds: string[];
   /** The distinct weeks of the stores that keep their own hours. */
   weeks: WeeklyHours[][];
   /** By center id, then by unit and name: a position in `weeks`. */
@@ -23,6 +25,17 @@ export interface Outline {
 
 function unitAndName({unitCode, name}: StoreKey): string {
   return `${unitCode}\n${name}`;
+}
+
+function serviceCategoryIdsOf(stores: Store[]): string[] {
+  const counts: Record<string, number> = {};
+  for (const {isService, categoryIds} of stores) {
+    if (isService)
+      categoryIds.forEach(id => (counts[id] = (counts[id] ?? 0) + 1));
+  }
+  return Object.entries(counts)
+    .sort(([, a], [, b]) => b - a)
+    .map(([id]) => id);
 }
 
 export function outlineOf({centers, categories, stores}: Directory): Outline {
@@ -40,6 +53,7 @@ export function outlineOf({centers, categories, stores}: Directory): Outline {
     categories: [...categories].sort((a, b) =>
       compareVietnamese(a.nameVi, b.nameVi),
     ),
+    serviceCategoryIds: serviceCategoryIdsOf(stores),
     weeks,
     weekByStore,
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {search} from '../../Search';
-import {SavedDirectory} from '../../Services/Directory/SavedDirectory';
+import {openDirectoryServices} from '../../Services/Directory/directoryServices';
 import {aCenter, aStore, createDirectoryFeed} from '../support/directory';
 import {createMemoryDevice} from '../support/memoryDevice';
 
@@ -10,7 +10,7 @@ const watches = aStore('Đồng Hồ Hoà Bình', sen, 'L1-01');
 const tea = aStore('Trà Sữa Mây', dong, 'L2-07');
 
 async function open(storage, serverUrl = 'https://sanh.example') {
-  const directory = new SavedDirectory(storage, serverUrl);
+  const {directory} = openDirectoryServices({device: {storage}, serverUrl});
   await directory.opened;
   return directory;
 }

@@ -1,0 +1,75 @@
+import {memo, useCallback, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import type {Action} from '../../../Components/controls/Action';
+import {Callout} from '../../../Components/feedback/Callout';
+import {Section} from '../../../Components/layout/Section';
+import {usePageMargins} from '../../../Components/layout/usePageMargins';
+import {space} from '../../../Components/theme/tokens';
+import {useObserved} from '../../../Hooks/Directory/useObserved';
+import type {Whereabouts} from '../../../Hooks/Directory/useWhereabouts';
+import {useServices} from '../../../Hooks/useServices';
+import {useAppNavigation} from '../../../Navigation/useAppNavigation';
+import type {LandingProps} from '../finder/Finder';
+import {CenterCard} from '../parts/CenterCard';
+import {LocationProblem} from '../parts/LocationProblem';
+import {Shortcuts} from './Shortcuts';
+
+/** The Centers tab before anything is typed. */
+export const Browse = memo(function Browse(props: LandingProps): ReactElement {
+  const {guide, whereabouts} = props;
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const margins = usePageMargins();
+  const {unsaved} = useObserved(useServices().directory.status);
+  const open = useCallback(
+    (id: string) => navigation.navigate('CenterDetail', {id}),
+    [navigation],
+  );
+
+  function sorting({position, locating, locate, forget}: Whereabouts): Action {
+    return position
+      ? {
+          label: t('search.location.byName'),
+          icon: 'sort-alphabetical-ascending',
+          onPress: forget,
+        }
+      : {
+          label: t('search.location.nearestCenter'),
+          icon: 'crosshairs-gps',
+          busy: locating,
+          onPress: locate,
+        };
+  }
+
+  return (
+    <FlatList
+      data={guide.centers}
+      renderItem={({item}) => (
+        <CenterCard guide={guide} center={item} onPress={open} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {unsaved && <Callout tone="warning" message={t('search.unsaved')} />}
+          <Shortcuts {...props} />
+          <Section
+            title={t('search.centers')}
+            action={whereabouts && sorting(whereabouts)}>
+            <LocationProblem problem={whereabouts?.problem} />
+          </Section>
+        </View>
+      }
+      // Cards drawn ahead of need would hold up the first keystrokes.
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[margins, styles.cards]}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {gap: space.xs},
+  cards: {gap: space.md, paddingTop: 0},
+});
