@@ -12,7 +12,9 @@ export const EXPIRING_DAYS = 90;
 export const renewalMilestones = [30, 60, EXPIRING_DAYS] as const;
 
 /** The most urgent milestone reached, while the lease has not run out. */
-export function milestoneReached(daysLeft: number): number | undefined {
+export function milestoneReached(
+  daysLeft: number,
+): (typeof renewalMilestones)[number] | undefined {
   return renewalMilestones.find(days => daysLeft >= 0 && daysLeft <= days);
 }
 

@@ -1,7 +1,9 @@
 import type {LeaseTerms} from '@sanh/common/leases/terms';
 import {addDays} from '@sanh/common/rules/dates';
 import {chargeFor} from '@sanh/common/rules/money';
+import {fold} from '@sanh/common/rules/vietnamese';
 import {tenants} from '@sanh/server/accounts/tables';
+import {folded} from '@sanh/server/accounts/textSearch';
 import {stores} from '@sanh/server/directory/tables';
 import {createLease} from '@sanh/server/leases/drafts/createLease';
 import {ageLeases, remindOfRenewals} from '@sanh/server/leases/lifetime/daily';
@@ -42,7 +44,7 @@ async function freeUnit(
     )
     .orderBy(
       desc(
-        sql`strpos(lower(unaccent(${legalName})), lower(unaccent(${stores.name}))) > 0`,
+        sql`strpos(${fold(legalName)}, ${folded(stores.name.getSQL())}) > 0`,
       ),
       stores.unitCode,
     )

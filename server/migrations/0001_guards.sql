@@ -11,7 +11,6 @@ CREATE INDEX tenants_search ON tenants USING gin (search_text gin_trgm_ops);
 CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
 
 CREATE EXTENSION IF NOT EXISTS btree_gist;
-CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- A lease that was terminated before its start holds no days.
 ALTER TABLE leases ADD CONSTRAINT leases_do_not_overlap EXCLUDE USING gist (

@@ -5,10 +5,10 @@ import type {LeaseSummary} from '@sanh/common/leases/models';
 import {historyStatuses, openStatuses} from '@sanh/common/leases/status';
 import {and, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
+import {hasWords} from '../../accounts/textSearch';
 import {centers} from '../../directory/tables';
 import {today, type UserContext} from '../../platform/context';
 import {mapPage, readPage} from '../../platform/database/paging';
-import {containsText} from '../../platform/database/textSearch';
 import {awaitsSignatureOf, isVisibleTo} from '../conditions';
 import {isCurrent, isSigned} from '../leasePeriod';
 import {leases} from '../tables';
@@ -27,7 +27,7 @@ function matches({db}: UserContext, query: string): SQL | undefined {
   const namedTenants = db
     .select({id: tenants.id})
     .from(tenants)
-    .where(containsText(tenants.legalName, query));
+    .where(hasWords(tenants.searchText, query));
   return or(
     inArray(leases.tenantId, namedTenants),
     sql`strpos(${leases.unitCode}, ${query.toUpperCase()}) > 0`,
