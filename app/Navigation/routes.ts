@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {InvoiceStatus} from '@sanh/common/fees/models';
 import type {AccountRoutes} from '../Screens/Accounts/routes';
 import type {BrandRoutes} from '../Screens/Brands/routes';
 import type {CenterRoutes} from '../Screens/Centers/routes';
@@ -18,7 +19,7 @@ export type TabRoutes = {
   Home: undefined;
   Centers: undefined;
   Leases: undefined;
-  Fees: undefined;
+  Fees: {view?: 'invoices' | 'payments'; status?: InvoiceStatus} | undefined;
   Requests: undefined;
   Inbox: undefined;
 };

@@ -1,4 +1,4 @@
-import type {Invoice} from './models';
+import type {Invoice, InvoiceStatus} from './models';
 
 type Sums = Pick<Invoice, 'total' | 'paidAmount'>;
 
@@ -8,4 +8,8 @@ export function amountOwed({total, paidAmount}: Sums): number {
 
 export function amountOverpaid({total, paidAmount}: Sums): number {
   return Math.max(paidAmount - total, 0);
+}
+
+export function isPayable(status: InvoiceStatus): boolean {
+  return status !== 'paid' && status !== 'void';
 }

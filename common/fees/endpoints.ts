@@ -9,6 +9,7 @@ import {
 } from '../api/endpoint';
 import * as field from '../api/fields';
 import {pageInput, pageOf} from '../api/paging';
+import {textLimits} from '../rules/limits';
 import {invoiceTerms, paymentReport, voiding} from './inputs';
 import {invoice, invoiceStatus, payment, paymentLink} from './models';
 
@@ -35,7 +36,10 @@ export const invoiceEndpoints = defineEndpoints({
     summary: 'Issue an invoice on a signed lease',
     access: management,
     input: invoiceTerms.extend({
-      localId: field.id.optional().describe('Makes the call safe to repeat.'),
+      localId: field
+        .line(textLimits.code)
+        .optional()
+        .describe('Makes the call safe to repeat.'),
     }),
     output: invoice,
   },

@@ -177,7 +177,7 @@ CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"serial" integer GENERATED ALWAYS AS IDENTITY (sequence name "invoices_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"external_ref" text,
-	"local_id" uuid,
+	"local_id" text,
 	"lease_id" uuid NOT NULL,
 	"center_id" uuid NOT NULL,
 	"tenant_id" uuid NOT NULL,

@@ -1,5 +1,8 @@
 import type {ScreenTable} from '../../Navigation/ScreenTable';
+import {DashboardScreen} from './DashboardScreen';
 
 export type DashboardRoutes = {Dashboard: undefined};
 
-export const dashboardScreens: Partial<ScreenTable<DashboardRoutes>> = {};
+export const dashboardScreens: ScreenTable<DashboardRoutes> = {
+  Dashboard: {component: DashboardScreen, title: 'home.shortcuts.Dashboard'},
+};

@@ -46,7 +46,7 @@ export const invoices = pgTable(
     id: primaryId(),
     serial: integer().generatedAlwaysAsIdentity(),
     externalRef: text(),
-    localId: uuid(),
+    localId: text(),
     leaseId: uuid()
       .notNull()
       .references(() => leases.id),

@@ -1,0 +1,87 @@
+import type {HomeSummary} from '@sanh/common/dashboard/models';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {HomeTile} from '../../Components/controls/HomeTile';
+import {Row} from '../../Components/layout/Row';
+import {space} from '../../Components/theme/tokens';
+import {useUser} from '../../Hooks/useSession';
+import type {TabRoutes} from '../../Navigation/routes';
+import {useAppNavigation} from '../../Navigation/useAppNavigation';
+import {countText} from './countText';
+import {FeeTile} from './FeeTile';
+
+interface Props {
+  /** The tiles lead on even while this is loading or has failed. */
+  summary?: HomeSummary;
+}
+
+export function SummaryTiles({summary}: Props): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {role} = useUser();
+  const awaiting = summary?.awaitingMySignature;
+
+  function openTab(screen: keyof TabRoutes): void {
+    navigation.navigate('Tabs', {screen});
+  }
+
+  function openContracts(): void {
+    if (role === 'executive' && awaiting) navigation.navigate('Countersign');
+    else openTab('Leases');
+  }
+
+  return (
+    <View style={styles.tiles}>
+      {role === 'stakeholder' ? (
+        <HomeTile
+          title={t('home.findStore')}
+          caption={t('home.findStoreHint')}
+          icon="store-search-outline"
+          color="indigo"
+          onPress={() => openTab('Centers')}
+        />
+      ) : (
+        <>
+          <FeeTile summary={summary} />
+          <Row>
+            <HomeTile
+              half
+              order={1}
+              title={t('home.unsignedContracts')}
+              figure={countText(summary?.unsignedContracts)}
+              caption={
+                awaiting
+                  ? t('home.awaitingYou', {shown: countText(awaiting)})
+                  : t('home.noneAwaitsYou')
+              }
+              icon="file-sign"
+              color="teal"
+              onPress={openContracts}
+            />
+            <HomeTile
+              half
+              order={2}
+              title={t('home.openRequests')}
+              caption={t('home.notYetResolved')}
+              icon="wrench-outline"
+              color="amber"
+              onPress={() => openTab('Requests')}
+            />
+          </Row>
+        </>
+      )}
+      <HomeTile
+        order={3}
+        title={t('home.unreadNotices')}
+        icon="bullhorn-outline"
+        color="blue"
+        onPress={() => openTab('Inbox')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {gap: space.md},
+});
