@@ -3,12 +3,12 @@ import {users} from '@sanh/server/accounts/tables';
 import {runCommand, stopRequested} from '@sanh/server/commands/runCommand';
 import {openContext} from '@sanh/server/platform/openContext';
 import {serve} from '@sanh/server/serve';
-import {TOTP} from 'otpauth';
 import {devDatabaseUrl, ensureDatabase} from './databases';
 import {loadDemo} from './demo/loadDemo';
 import {devSettings, startDevWorld} from './devWorld';
 import testLogins from './logins.json' with {type: 'json'};
 import {startLivePreview} from './preview/livePreview';
+import {totpCode} from './standIns/authenticator';
 
 await runCommand(async () => {
   const {values: options} = parseArgs({
@@ -51,7 +51,7 @@ await runCommand(async () => {
     () => ({
       logins: logins.map(({totpSecret, ...login}) => ({
         ...login,
-        code: new TOTP({secret: totpSecret}).generate(),
+        code: totpCode(totpSecret, world.clock.now()),
       })),
       mail: world.mail.caught,
       sms: world.sms.caught,

@@ -7,7 +7,7 @@ import {linkToken} from './links';
 import {codeMethod, issuedCode, user} from './models';
 import {session} from './sessionEndpoints';
 
-const factorChoice = z
+export const factorChoice = z
   .object({method: codeMethod, phone: field.phone.optional()})
   .refine(({method, phone}) => method !== 'sms' || phone !== undefined, {
     path: ['phone'],

@@ -1,20 +1,29 @@
 import {z} from 'zod';
 
-export const APP_LINK_PREFIX = 'sanh://';
+const linkKinds = ['invitation', 'reset'] as const;
+export type LinkKind = (typeof linkKinds)[number];
 
-export type LinkKind = 'invitation' | 'reset';
-
-/** Without 0, O, 1 and I, since a token may be typed from another screen. */
-export const TOKEN_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+/**
+ * A token may be typed from another screen, so it has no look-alikes, and no
+ * vowel, D or W for a Telex or VNI keyboard to put an accent on.
+ */
+export const TOKEN_ALPHABET = 'BCFGHJKLMNPQRSTVXZ23456789';
 export const TOKEN_LENGTH = 16;
 
-/** As a mail shows it: `ABCD-EFGH-JKLM-NPQR`. */
+/** As a mail shows it: `BCFG-HJKL-MNPQ-2345`. */
 export function formatToken(token: string): string {
   return token.replace(/.{4}(?=.)/g, '$&-');
 }
 
 export function appLink(kind: LinkKind, token: string): string {
-  return `${APP_LINK_PREFIX}${kind}/${formatToken(token)}`;
+  return `sanh://${kind}/${formatToken(token)}`;
+}
+
+export function readAppLink(
+  url: string,
+): {kind: LinkKind; token: string} | undefined {
+  const kind = linkKinds.find(known => url.startsWith(appLink(known, '')));
+  return kind && {kind, token: url.slice(appLink(kind, '').length)};
 }
 
 /** The token alone, however it is spaced, or the whole link that ends in it. */

@@ -1,4 +1,63 @@
 export const accounts = {
+  title: 'Accounts',
+  account: 'Account',
+  edit: 'Edit account',
+  search: 'Name or email',
+  empty: 'No accounts here yet',
+  emptyHint: 'Invite someone, and they set up their account from the email.',
+  name: 'Full name',
+  role: 'Role',
+  centers: 'Centers',
+  allCenters: 'All centers',
+  noCenters: 'Not assigned',
+  secondFactor: 'One-time codes',
+  lockedUntil: 'Locked until {{time}} after five failed attempts.',
+  roles: {
+    tenant: 'Tenant',
+    staff: 'Staff',
+    executive: 'Executive',
+    stakeholder: 'Stakeholder',
+  },
+  roleHints: {
+    tenant:
+      'Sees and signs their company’s leases, pays its fees and raises requests.',
+    staff: 'Manages the leases, fees, requests and notices of their centers.',
+    executive: 'Sees every center, countersigns leases and manages accounts.',
+    stakeholder: 'Only reads center information and notices.',
+  },
+  statuses: {
+    invited: 'Invited',
+    active: 'Active',
+    locked: 'Locked',
+    disabled: 'Disabled',
+  },
+  invitation: {
+    title: 'Invite a user',
+    language: 'Language of the invitation',
+    emailHint: 'The invitation goes here. It cannot be changed later.',
+    send: 'Send invitation',
+    validUntil: 'Invitation valid until',
+    lapsed: 'There is no valid invitation. Send a new one.',
+    again: 'Send a new invitation',
+    againTitle: 'Send a new invitation?',
+    againMessage: 'The earlier one to {{email}} will stop working.',
+  },
+  unlock: {action: 'Unlock', done: 'Account unlocked'},
+  enable: {action: 'Enable account', done: 'Account enabled'},
+  disable: {
+    action: 'Disable account',
+    title: 'Disable this account?',
+    message:
+      '{{name}} will be signed out at once, and cannot sign in until the account is enabled again.',
+    done: 'Account disabled',
+  },
+  reset: {
+    action: 'Reset MFA device',
+    hint: 'For a lost phone',
+    message:
+      'Be sure that {{name}} really asked for this. They will be signed out, and must set up again from an invitation mailed to {{email}}.',
+    confirm: 'Reset and invite',
+  },
   errors: {
     wrong_credentials: 'Email or password incorrect',
     account_locked:

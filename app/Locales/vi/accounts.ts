@@ -1,6 +1,66 @@
 import type {accounts as en} from '../en/accounts';
 
 export const accounts: typeof en = {
+  title: 'Tài khoản',
+  account: 'Tài khoản',
+  edit: 'Sửa tài khoản',
+  search: 'Tên hoặc email',
+  empty: 'Chưa có tài khoản nào',
+  emptyHint: 'Hãy gửi lời mời; người nhận sẽ tự thiết lập tài khoản qua email.',
+  name: 'Họ và tên',
+  role: 'Vai trò',
+  centers: 'Trung tâm',
+  allCenters: 'Tất cả trung tâm',
+  noCenters: 'Chưa gán',
+  secondFactor: 'Nhận mã OTP qua',
+  lockedUntil: 'Tạm khóa đến {{time}} do nhập sai 5 lần.',
+  roles: {
+    tenant: 'Khách thuê',
+    staff: 'Nhân viên',
+    executive: 'Ban điều hành',
+    stakeholder: 'Đối tác',
+  },
+  roleHints: {
+    tenant:
+      'Xem và ký hợp đồng, thanh toán phí và gửi yêu cầu cho công ty mình.',
+    staff:
+      'Quản lý hợp đồng, phí, yêu cầu và thông báo của trung tâm được giao.',
+    executive: 'Xem mọi trung tâm, ký duyệt hợp đồng và quản lý tài khoản.',
+    stakeholder: 'Chỉ xem thông tin trung tâm và thông báo.',
+  },
+  statuses: {
+    invited: 'Chờ kích hoạt',
+    active: 'Đang hoạt động',
+    locked: 'Tạm khóa',
+    disabled: 'Đã vô hiệu hóa',
+  },
+  invitation: {
+    title: 'Mời người dùng',
+    language: 'Ngôn ngữ của thư mời',
+    emailHint: 'Thư mời gửi đến địa chỉ này. Không thể đổi về sau.',
+    send: 'Gửi lời mời',
+    validUntil: 'Lời mời có hiệu lực đến',
+    lapsed: 'Không còn lời mời nào có hiệu lực. Hãy gửi lời mời mới.',
+    again: 'Gửi lời mời mới',
+    againTitle: 'Gửi lời mời mới?',
+    againMessage: 'Lời mời trước đó gửi đến {{email}} sẽ hết hiệu lực.',
+  },
+  unlock: {action: 'Mở khóa', done: 'Đã mở khóa tài khoản'},
+  enable: {action: 'Kích hoạt lại', done: 'Đã kích hoạt lại tài khoản'},
+  disable: {
+    action: 'Vô hiệu hóa',
+    title: 'Vô hiệu hóa tài khoản này?',
+    message:
+      '{{name}} sẽ bị đăng xuất ngay và không thể đăng nhập cho đến khi được kích hoạt lại.',
+    done: 'Đã vô hiệu hóa tài khoản',
+  },
+  reset: {
+    action: 'Đặt lại thiết bị xác thực',
+    hint: 'Dùng khi mất điện thoại',
+    message:
+      'Hãy chắc chắn chính {{name}} đã yêu cầu. Người này sẽ bị đăng xuất và phải thiết lập lại bằng lời mời gửi đến {{email}}.',
+    confirm: 'Đặt lại và gửi lời mời',
+  },
   errors: {
     wrong_credentials: 'Email hoặc mật khẩu không đúng',
     account_locked:

@@ -6,6 +6,7 @@ import {findBestLanguageTag} from 'react-native-localize';
 import type {Device} from '../../Models/Device';
 import {createConnectivity} from './connectivity';
 import {files} from './files';
+import {createLinks} from './links';
 import {locate} from './locate';
 import {PaymentView} from './PaymentView';
 import {PdfView} from './PdfView';
@@ -21,6 +22,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     connectivity: createConnectivity(serverUrl),
     photos,
     files,
+    links: createLinks(),
     PdfView,
     PaymentView,
     id: getUniqueId,

@@ -31,6 +31,7 @@ export function createMemoryDevice() {
       clearDownloads: nothing,
       share: nothing,
     },
+    links: {...createSignal(), open: nothing},
     PdfView: props => createElement(View, {...props, testID: 'pdf'}),
     PaymentView: props => createElement(View, {...props, testID: 'payment'}),
     id: async () => 'test-phone',

@@ -2,6 +2,7 @@ import type {Device} from '../../../app/Models/Device';
 import {switches} from '../switches';
 import {connectivity} from './connectivity';
 import {files} from './files';
+import {links} from './links';
 import {locate} from './locate';
 import {PaymentView} from './PaymentView';
 import {PdfView} from './PdfView';
@@ -35,6 +36,7 @@ export function createBrowserDevice(): Device {
     connectivity,
     photos,
     files,
+    links,
     PdfView,
     PaymentView,
     id: deviceId,

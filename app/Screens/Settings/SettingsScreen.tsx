@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../Components/controls/ActionButton';
+import {LinkRow} from '../../Components/controls/LinkRow';
+import {StatusChip} from '../../Components/display/StatusChip';
+import {useConfirm} from '../../Components/feedback/useConfirm';
+import {Page} from '../../Components/layout/Page';
+import {Panel} from '../../Components/layout/Panel';
+import {Section} from '../../Components/layout/Section';
+import {ListCard} from '../../Components/lists/ListCard';
+import {useOnline} from '../../Hooks/useOnline';
+import {useSession, useUser} from '../../Hooks/useSession';
+import type {ScreenProps} from '../../Navigation/ScreenTable';
+import {roleIcons} from '../Accounts/roleIcons';
+import {LanguageSwitch} from './LanguageSwitch';
+import {NotificationSwitches} from './NotificationSwitches';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const {t} = useTranslation();
+  const {displayName, email, role, codeMethod} = useUser();
+  const session = useSession();
+  const online = useOnline();
+  const confirm = useConfirm();
+
+  async function signOut(): Promise<void> {
+    const agreed = await confirm({
+      title: t('settings.signOut.title'),
+      message: t('settings.signOut.message'),
+      action: t('settings.signOut.action'),
+    });
+    if (agreed) await session.end('signedOut');
+  }
+
+  return (
+    <Page>
+      <ListCard
+        icon={roleIcons[role]}
+        title={displayName}
+        lines={[email]}
+        chip={<StatusChip tone="primary" label={t(`accounts.roles.${role}`)} />}
+      />
+      <Section title={t('settings.language')}>
+        <LanguageSwitch />
+      </Section>
+      {role !== 'stakeholder' && <NotificationSwitches />}
+      <Section title={t('settings.security')}>
+        <Panel divided>
+          <LinkRow
+            icon="shield-key-outline"
+            label={t('settings.factor.title')}
+            hint={codeMethod ? t(`signIn.methods.${codeMethod}`) : undefined}
+            disabled={!online}
+            onPress={() => navigation.navigate('ChangeSecondFactor')}
+          />
+          <LinkRow
+            icon="lock-outline"
+            label={t('settings.password.title')}
+            disabled={!online}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        </Panel>
+      </Section>
+      <ActionButton
+        variant="danger"
+        icon="logout"
+        label={t('settings.signOut.action')}
+        onPress={signOut}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,111 @@
+import {MINUTE} from '@sanh/common/rules/dates';
+import {signIns} from '@sanh/server/accounts/sessions/tables';
+import {vi} from 'vitest';
+import {
+  codeIn,
+  freshCode,
+  invite,
+  linkIn,
+  takeMessage,
+  wrongCode,
+} from '../support/accounts';
+import {expect, journey} from '../support/journey';
+import {addMall} from '../support/records';
+import {
+  fill,
+  giveCode,
+  givePassword,
+  press,
+  reachHome,
+  signIn,
+} from './steps/accounts';
+
+const tapLink = (page, link) =>
+  page.evaluate(hash => void (globalThis.location.hash = hash), link);
+
+journey(
+  'acceptance check 1: credentials and a code lead to Home in the chosen language',
+  async ({server, openPhone}) => {
+    const {tenantUser} = await addMall(server);
+    const page = await openPhone();
+    await givePassword(page, {...tenantUser, password: 'a guess'});
+    await expect(page.getByText('Email or password incorrect')).toBeVisible();
+
+    await givePassword(page, tenantUser);
+    await giveCode(page, wrongCode(server, tenantUser));
+    await expect(page.getByText('The code is incorrect.')).toBeVisible();
+    await giveCode(page, freshCode(server, tenantUser));
+
+    await page.getByRole('button', {name: 'Tiếng Việt'}).click();
+    const home = page.getByRole('tab', {name: 'Trang chủ', selected: true});
+    await expect(home).toBeVisible();
+    await page.reload();
+    await expect(home).toBeVisible();
+  },
+);
+
+journey(
+  'a tapped invitation enrols a phone number',
+  async ({server, openPhone}) => {
+    const {executive} = await addMall(server);
+    const {token} = await invite(server, executive);
+    const page = await openPhone();
+    await expect(page.getByText('I have an invitation')).toBeVisible();
+    await tapLink(page, token);
+
+    await expect(page.getByText('Welcome, Đinh Gia Hân')).toBeVisible();
+    await page.getByRole('radio', {name: 'SMS'}).click();
+    await fill(page, {'New password': 'ngắn', 'Mobile number': '0912.345.678'});
+    await press(page, 'Continue');
+    await expect(page.getByText('Enter at least 10 characters')).toBeVisible();
+
+    await fill(page, {'New password': 'một mật khẩu mới'});
+    await press(page, 'Continue');
+    await expect(page.getByText('Sent to •••678.')).toBeVisible();
+    await giveCode(page, codeIn(await takeMessage(server.sms, '+84912345678')));
+    await reachHome(page);
+  },
+);
+
+journey(
+  'a forgotten password is reset with the mailed code',
+  async ({server, openPhone}) => {
+    const {staff} = await addMall(server);
+    const password = 'một mật khẩu mới';
+    const page = await openPhone();
+    await fill(page, {Email: staff.email});
+    await press(page, 'Forgot password');
+    await press(page, 'Get a reset code');
+
+    const {text} = await takeMessage(server.mail, staff.email);
+    await fill(page, {
+      'Code from the email': /^[\w-]{19}$/m.exec(text)[0].toLowerCase(),
+      'New password': password,
+    });
+    await press(page, 'Set password');
+    await expect(page.getByText('Password changed')).toBeVisible();
+    await signIn(page, server, {...staff, password});
+  },
+);
+
+journey(
+  'thirty idle minutes lock the app, which asks for both factors again',
+  async ({server, openPhone}) => {
+    const {staff} = await addMall(server);
+    const page = await openPhone();
+    await page.clock.install();
+    await page.reload();
+    await signIn(page, server, staff);
+
+    await page.clock.fastForward(30 * MINUTE);
+    await expect(page.getByText('Locked after 30 minutes')).toBeVisible();
+    await expect(page.getByRole('tab')).toHaveCount(0);
+    await expect(page.getByLabel('Email')).toHaveValue(staff.email);
+    await vi.waitUntil(
+      async () => (await server.ctx.db.$count(signIns)) === 0,
+      {timeout: 15_000},
+    );
+
+    await signIn(page, server, staff);
+  },
+);
