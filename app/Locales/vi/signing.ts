@@ -1,3 +1,81 @@
 import type {signing as en} from '../en/signing';
 
-export const signing: typeof en = {};
+export const signing: typeof en = {
+  title: 'Ký hợp đồng',
+  start: 'Đọc và ký',
+  offline: 'Cần có kết nối mạng để ký.',
+  scrollToEnd: 'Cuộn đến trang cuối để tiếp tục.',
+  readToEnd: 'Bạn đã xem đến trang cuối.',
+  annexes: 'Phụ lục ({{total}})',
+  proceed: 'Tiếp tục ký',
+  blocked: 'Việc ký đã bị khóa',
+  notWaiting: 'Hợp đồng này không còn chờ bạn ký',
+  leave: 'Quay lại',
+  party: {
+    tenant: 'Bên thuê',
+    executive: 'Bên cho thuê',
+  },
+  state: {
+    pending: 'Chờ ký',
+    viewed: 'Đã xem',
+    signed: 'Đã ký',
+    declined: 'Đã từ chối',
+  },
+  tracker: {
+    title: 'Tiến trình ký',
+    sentAt: 'Gửi lúc {{time}}',
+    voided: 'Đã hủy',
+    blocked: 'Bị khóa',
+    blockedSigner:
+      '{{name}} đã nhập sai mã ba lần và chỉ ký được sau khi ban quản lý mở khóa.',
+  },
+  form: {
+    title: 'Xác nhận điện tử bằng mã OTP',
+    fullName: 'Họ và tên của bạn',
+    code: 'Mã OTP',
+    fromApp: 'Nhập mã mới từ ứng dụng xác thực.',
+    validity: 'Mã có hiệu lực trong 5 phút.',
+    newCode: 'Lấy mã mới',
+    sign: 'Ký điện tử',
+  },
+  decline: {
+    start: 'Từ chối',
+    title: 'Từ chối ký',
+    explanation:
+      'Hợp đồng trở về bản nháp và các chữ ký đã có sẽ bị hủy. Ban quản lý và người ký còn lại sẽ thấy lý do của bạn.',
+    by: '{{name}} đã từ chối ký',
+  },
+  paper: {
+    start: 'Đối chiếu và xác nhận',
+    signedOn: 'Đã ký trên giấy ngày {{date}}',
+    awaiting: 'Chờ lãnh đạo xác nhận',
+    confirmed: 'Lãnh đạo đã xác nhận',
+    question: 'Xác nhận hợp đồng ký giấy này?',
+    explanation:
+      'Bạn xác nhận bản quét có đủ chữ ký của hai bên và khớp với các điều khoản chính. Hợp đồng sẽ có hiệu lực.',
+    confirm: 'Xác nhận hợp đồng',
+    sendBack: 'Trả lại',
+    toDraft: 'Trả về bản nháp',
+  },
+  receipt: {
+    yours: 'Biên nhận ký của bạn',
+    signed: 'Bạn đã ký thành công',
+    confirmed: 'Đã xác nhận hợp đồng',
+    awaitsOperator: 'Bạn sẽ nhận được thông báo khi bên cho thuê ký duyệt.',
+    complete: 'Hai bên đã ký xong. Bản đã ký đã sẵn sàng.',
+    signer: 'Người ký',
+    time: 'Thời điểm ký',
+    method: 'Mã OTP qua',
+    totp: 'Ứng dụng xác thực',
+    sms: 'Tin nhắn SMS',
+    email: 'Email',
+    hash: 'Mã băm tài liệu (SHA-256)',
+    next: 'Hợp đồng tiếp theo',
+  },
+  queue: {
+    title: 'Ký duyệt',
+    monthlyRent: 'Tiền thuê tháng',
+    none: 'Không có hợp đồng chờ ký duyệt',
+    noneHint: 'Hợp đồng sẽ hiện ở đây sau khi bên thuê ký.',
+  },
+};

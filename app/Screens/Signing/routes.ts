@@ -1,5 +1,10 @@
 import type {ScreenTable} from '../../Navigation/ScreenTable';
+import {CountersignScreen} from './CountersignScreen';
+import {SignScreen} from './SignScreen';
 
-export type SigningRoutes = {Countersign: undefined};
+export type SigningRoutes = {Sign: {id: string}; Countersign: undefined};
 
-export const signingScreens: Partial<ScreenTable<SigningRoutes>> = {};
+export const signingScreens: ScreenTable<SigningRoutes> = {
+  Sign: {component: SignScreen, title: 'signing.title'},
+  Countersign: {component: CountersignScreen, title: 'signing.queue.title'},
+};
