@@ -5,7 +5,6 @@ import {
   codeIn,
   freshCode,
   invite,
-  linkIn,
   takeMessage,
   wrongCode,
 } from '../support/accounts';

@@ -11,6 +11,7 @@ import {Glyph} from '../display/Glyph';
 import {EmptyState} from '../feedback/EmptyState';
 import {FailureState} from '../feedback/FailureState';
 import type {QueryStatus} from '../feedback/Loaded';
+import {NoMatches} from '../feedback/NoMatches';
 import {Spinner} from '../feedback/Spinner';
 import {Sheet} from '../layout/Sheet';
 import {space} from '../theme/tokens';
@@ -89,11 +90,7 @@ export function PickSheet<Value extends OptionValue>({
     if (query?.error)
       return <FailureState error={query.error} onRetry={query.refetch} />;
     return search ? (
-      <EmptyState
-        icon="magnify"
-        title={t('general.noMatches')}
-        message={t('general.noMatchesHint')}
-      />
+      <NoMatches />
     ) : (
       <EmptyState
         icon="format-list-bulleted"

@@ -15,6 +15,7 @@ export const tenants = {
   representative: 'Representative',
   representativeTitle: 'Job title',
   phone: 'Phone',
+  email: 'Email',
   printed:
     'Contracts print these details as written. Those already sent do not change.',
   centersHint: 'Its users get these centers’ notices, and their staff see it.',

@@ -17,6 +17,7 @@ export const tenants: typeof en = {
   representative: 'Người đại diện',
   representativeTitle: 'Chức vụ',
   phone: 'Điện thoại',
+  email: 'Email',
   printed:
     'Thông tin này được in nguyên văn trên hợp đồng. Hợp đồng đã gửi ký không thay đổi.',
   centersHint:
@@ -27,5 +28,5 @@ export const tenants: typeof en = {
   invite: 'Mời',
   noUsers: 'Chưa có người dùng',
   noUsersHint: 'Khách thuê cần có người dùng để ký hợp đồng.',
-  operator: 'Thông tin bên cho thuê',
+  operator: 'Thông tin đơn vị vận hành',
 };

@@ -2,16 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../Components/controls/ActionButton';
 import {LinkRow} from '../../Components/controls/LinkRow';
-import {StatusChip} from '../../Components/display/StatusChip';
 import {useConfirm} from '../../Components/feedback/useConfirm';
 import {Page} from '../../Components/layout/Page';
 import {Panel} from '../../Components/layout/Panel';
 import {Section} from '../../Components/layout/Section';
-import {ListCard} from '../../Components/lists/ListCard';
 import {useOnline} from '../../Hooks/useOnline';
 import {useSession, useUser} from '../../Hooks/useSession';
 import type {ScreenProps} from '../../Navigation/ScreenTable';
-import {roleIcons} from '../Accounts/roleIcons';
+import {AccountCard} from '../Accounts/AccountCard';
 import {LanguageSwitch} from './LanguageSwitch';
 import {NotificationSwitches} from './NotificationSwitches';
 
@@ -19,7 +17,8 @@ export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation();
-  const {displayName, email, role, codeMethod} = useUser();
+  const user = useUser();
+  const {role, codeMethod} = user;
   const session = useSession();
   const online = useOnline();
   const confirm = useConfirm();
@@ -35,12 +34,7 @@ export function SettingsScreen({
 
   return (
     <Page>
-      <ListCard
-        icon={roleIcons[role]}
-        title={displayName}
-        lines={[email]}
-        chip={<StatusChip tone="primary" label={t(`accounts.roles.${role}`)} />}
-      />
+      <AccountCard account={user} />
       <Section title={t('settings.language')}>
         <LanguageSwitch />
       </Section>

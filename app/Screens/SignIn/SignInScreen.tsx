@@ -16,6 +16,7 @@ import {useCheckedForm} from '../../Components/forms/useCheckedForm';
 import {Page} from '../../Components/layout/Page';
 import {Row} from '../../Components/layout/Row';
 import {space} from '../../Components/theme/tokens';
+import {useHasSavedDirectory} from '../../Hooks/Directory/useSavedDirectory';
 import type {ScreenProps} from '../../Navigation/ScreenTable';
 import {useAppSelector} from '../../Redux/hooks';
 import {useGivePasswordMutation} from '../../Services/signInService';
@@ -30,6 +31,7 @@ export function SignInScreen({
 }: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
   const lock = useAppSelector(state => state.session.lock);
+  const hasDirectory = useHasSavedDirectory();
   const form = useCheckedForm(signInEndpoints.givePassword.input, {
     email: lock?.email ?? '',
     password: '',
@@ -94,6 +96,15 @@ export function SignInScreen({
           onPress={() => navigation.navigate('AcceptInvitation')}
         />
       </Row>
+      {hasDirectory && (
+        <ActionButton
+          compact
+          variant="secondary"
+          icon="store-search-outline"
+          label={t('signIn.searchDirectory')}
+          onPress={() => navigation.navigate('SavedDirectory')}
+        />
+      )}
       {challenge && (
         <CodeSheet
           challenge={challenge}
