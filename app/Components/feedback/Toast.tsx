@@ -1,9 +1,12 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Snackbar} from 'react-native-paper';
+import {useEffect, type ReactElement} from 'react';
+import {Animated, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Action} from '../controls/Action';
-import {radius} from '../theme/tokens';
+import {Tappable} from '../controls/Tappable';
+import {Typography} from '../display/Typography';
+import {usePalette} from '../theme/palette';
+import {radius, space, TARGET} from '../theme/tokens';
+import {useEntrance} from '../theme/useEntrance';
 
 interface Props {
   text: string;
@@ -11,36 +14,64 @@ interface Props {
   onDismiss: () => void;
 }
 
-const BELOW_HEADER = 60;
+const BELOW_HEADER = 68;
 
 /** Shown at the top, where no keyboard, tab bar or pinned button is. */
 export function Toast({text, action, onDismiss}: Props): ReactElement {
+  const palette = usePalette();
   const top = useSafeAreaInsets().top + BELOW_HEADER;
+  const entrance = useEntrance(-space.sm);
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, action ? 8_000 : 4_500);
+    return () => clearTimeout(timer);
+  }, [action, onDismiss]);
+
   return (
-    <View
+    <Animated.View
+      role="status"
+      aria-live="polite"
       style={[
-        StyleSheet.absoluteFill,
-        action ? styles.tappable : styles.inert,
+        styles.toast,
+        !action && styles.inert,
+        {top, backgroundColor: palette.text},
+        entrance,
       ]}>
-      <Snackbar
-        visible
-        role="status"
-        duration={action ? 8_000 : 4_500}
-        action={
-          action && {label: action.label, onPress: () => action.onPress()}
-        }
-        onDismiss={onDismiss}
-        wrapperStyle={[styles.place, {top}]}
-        style={styles.toast}>
+      <Typography style={[styles.text, {color: palette.surface}]}>
         {text}
-      </Snackbar>
-    </View>
+      </Typography>
+      {action && (
+        <Tappable
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}>
+          <Typography
+            variant="strong"
+            style={{color: palette.tones.primary.wash}}>
+            {action.label}
+          </Typography>
+        </Tappable>
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  tappable: {pointerEvents: 'box-none'},
+  toast: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+  },
   inert: {pointerEvents: 'none'},
-  place: {bottom: 'auto'},
-  toast: {borderRadius: radius.md},
+  text: {flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md},
+  action: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
 });
