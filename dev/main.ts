@@ -8,6 +8,7 @@ import {loadDemo} from './demo/loadDemo';
 import {devSettings, startDevWorld} from './devWorld';
 import testLogins from './logins.json' with {type: 'json'};
 import {startLivePreview} from './preview/livePreview';
+import {startFinanceSystem} from './standIns/finance/financeSystem';
 import {totpCode} from './standIns/authenticator';
 
 await runCommand(async () => {
@@ -24,12 +25,15 @@ await runCommand(async () => {
 
   const DATABASE_URL = devDatabaseUrl();
   await ensureDatabase(DATABASE_URL);
+  const finance = await startFinanceSystem();
   const world = await startDevWorld({
     DATABASE_URL,
     ENCRYPTION_KEY,
     PORT,
     PUBLIC_URL: previewUrl,
+    PAYMENT_PAGE_URL: finance.pageUrl,
   });
+  finance.sanh = {url: serverUrl, clock: world.clock};
   const ctx = await openContext(world);
 
   if ((await ctx.db.$count(users)) > 0) {
@@ -63,6 +67,6 @@ await runCommand(async () => {
   );
 
   await stopRequested();
-  await Promise.all([preview.close(), server.stop()]);
+  await Promise.all([preview.close(), finance.stop(), server.stop()]);
   await world.mail.stop();
 });

@@ -3,6 +3,7 @@ import {transact} from '@sanh/server/platform/database/transaction';
 import {deliveries} from '@sanh/server/platform/delivery/tables';
 import {forgetDemoCodes, seedAccounts, seedExecutive} from './accounts';
 import {seedDirectory} from './directory';
+import {seedFees} from './fees';
 import {seedLeases} from './leases';
 import {createStage} from './stage';
 
@@ -21,6 +22,7 @@ export async function loadDemo(
     await seedDirectory(stage, directoryFolder);
     await seedAccounts(stage);
     await seedLeases(stage);
+    await seedFees(stage);
 
     await forgetDemoCodes(stage);
     // Mail about the demo's past would only bury the mail that matters now.

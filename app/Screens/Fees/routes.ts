@@ -1,5 +1,6 @@
 import type {ScreenTable} from '../../Navigation/ScreenTable';
 import {InvoiceDetailScreen} from './InvoiceDetailScreen';
+import {NewInvoiceScreen} from './NewInvoiceScreen';
 import {PayInvoiceScreen} from './PayInvoiceScreen';
 
 export type FeeRoutes = {
@@ -8,7 +9,8 @@ export type FeeRoutes = {
   PayInvoice: {id: string};
 };
 
-export const feeScreens: Partial<ScreenTable<FeeRoutes>> = {
+export const feeScreens: ScreenTable<FeeRoutes> = {
   InvoiceDetail: {component: InvoiceDetailScreen, title: 'fees.invoice'},
+  NewInvoice: {component: NewInvoiceScreen, title: 'fees.issue.title'},
   PayInvoice: {component: PayInvoiceScreen, title: 'fees.pay.title'},
 };
