@@ -25,7 +25,10 @@ export interface FieldOwner<Values extends FieldValues> {
 export interface CheckedForm<Values extends FieldValues, Output = Values>
   extends UseFormReturn<Values>, Draft {
   shown: ShownFields;
-  /** Gives a press handler. Whatever `send` throws is shown in the form. */
+  /**
+   * Gives a press handler. Whatever `send` throws is shown in the form. It
+   * answers false if it sent nothing, as when the user backs out of a question.
+   */
   submit: (send: (values: Output) => unknown) => () => Promise<void>;
 }
 
@@ -82,8 +85,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
       if (!checked.ok)
         return showProblems(checked.problems, t('errors.invalid_input'));
       const sent = JSON.stringify(form.getValues());
-      await send(checked.value);
-      lastSent.current = sent;
+      if ((await send(checked.value)) !== false) lastSent.current = sent;
     } catch (error) {
       showFailure(error);
     }
