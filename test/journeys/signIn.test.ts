@@ -8,16 +8,16 @@ import {
   takeMessage,
   wrongCode,
 } from '../support/accounts';
-import {expect, journey} from '../support/journey';
+import {expect, journey, setSwitches} from '../support/journey';
 import {addMall} from '../support/records';
 import {
-  fill,
+  enrolAuthenticator,
   giveCode,
   givePassword,
-  press,
   reachHome,
   signIn,
 } from './steps/accounts';
+import {agree, fill, pickSeveral, press, shown} from './steps/gestures';
 
 const tapLink = (page, link) =>
   page.evaluate(hash => void (globalThis.location.hash = hash), link);
@@ -88,13 +88,17 @@ journey(
 );
 
 journey(
-  'thirty idle minutes lock the app, which asks for both factors again',
+  'thirty idle minutes lock all but the saved directory, and lose no draft',
   async ({server, openPhone}) => {
-    const {staff} = await addMall(server);
+    const {staff, center} = await addMall(server);
     const page = await openPhone();
     await page.clock.install();
     await page.reload();
     await signIn(page, server, staff);
+    await press(page, 'Tenants');
+    await press(page, 'Add tenant');
+    await pickSeveral(page, 'Centers', [center.name]);
+    await fill(page, {'Legal name': 'Công ty Đang Nhập Dở'});
 
     await page.clock.fastForward(30 * MINUTE);
     await expect(page.getByText('Locked after 30 minutes')).toBeVisible();
@@ -105,6 +109,50 @@ journey(
       {timeout: 15_000},
     );
 
+    await setSwitches(page, {offline: true});
+    await press(page, 'Search the saved directory');
+    await expect(shown(page, center.name)).toBeVisible();
+
+    await setSwitches(page, {offline: false});
+    await page.reload();
     await signIn(page, server, staff);
+    await press(page, 'Tenants');
+    await press(page, 'Add tenant');
+    await expect(page.getByLabel('Legal name')).toHaveValue(
+      'Công ty Đang Nhập Dở',
+    );
+  },
+);
+
+journey(
+  'Settings mutes a topic, and changes the password and the MFA device',
+  async ({server, openPhone}) => {
+    const {tenantUser} = await addMall(server);
+    const password = 'một mật khẩu mới';
+    const page = await openPhone({as: tenantUser});
+    await press(page, 'Settings');
+    await press(page, 'Brands', 'switch');
+
+    await press(page, 'Change password');
+    await fill(page, {'Current password': 'a guess', 'New password': password});
+    await press(page, 'Save');
+    await expect(
+      shown(page, 'The current password is incorrect.'),
+    ).toBeVisible();
+    await fill(page, {'Current password': tenantUser.password});
+    await press(page, 'Save');
+
+    await press(page, /MFA device/);
+    await fill(page, {'Current password': password});
+    await press(page, 'Continue');
+    const totpSecret = await enrolAuthenticator(page, server);
+
+    await press(page, 'Sign out');
+    await agree(page, 'Sign out');
+    await signIn(page, server, {...tenantUser, password, totpSecret});
+    await press(page, 'Settings');
+    await expect(page.getByRole('switch', {checked: false})).toHaveText([
+      'Brands',
+    ]);
   },
 );

@@ -1,15 +1,13 @@
-import {freshCode, linkIn, takeMessage} from '../../support/accounts';
+import {
+  freshCode,
+  legalDetails,
+  linkIn,
+  takeMessage,
+} from '../../support/accounts';
 import {expect} from '../../support/journey';
+import {fill, openFromHome, pick, pickSeveral, press, shown} from './gestures';
 
 // Every step works the app in English.
-
-export const press = (page, name, role = 'button') =>
-  page.getByRole(role, {name, exact: true}).click();
-
-export async function fill(page, values) {
-  for (const [name, value] of Object.entries(values))
-    await page.getByRole('textbox', {name, exact: true}).fill(value);
-}
 
 export async function givePassword(page, {email, password}) {
   await fill(page, {Email: email, Password: password});
@@ -58,4 +56,45 @@ export async function acceptInvitation(page, server, email) {
   const totpSecret = await enrolAuthenticator(page, server);
   await reachHome(page);
   return {email, password, totpSecret};
+}
+
+/** From any screen, until the mail is out. `role`, `tenant` and `centers` are as shown. */
+export async function inviteUser(page, {name, email, role, tenant, centers}) {
+  await openFromHome(page, 'Accounts');
+  await page.getByRole('button', {name: 'Invite a user'}).first().click();
+  await fill(page, {'Full name': name, Email: email});
+  await press(page, role, 'radio');
+  if (tenant) await pick(page, 'Tenant', tenant);
+  if (centers) await pickSeveral(page, 'Centers', centers);
+  await press(page, 'Send invitation');
+  await expect(shown(page, `Sent to ${email}.`)).toBeVisible();
+}
+
+export function fillLegalDetails(page, fields) {
+  const details = legalDetails(fields);
+  return fill(page, {
+    'Legal name': details.legalName,
+    'Tax code': details.taxCode,
+    'Registered address': details.address,
+    Representative: details.representative,
+    'Job title': details.representativeTitle,
+  });
+}
+
+/** From any screen. `centers` are names, and the rest are the tenant's fields. */
+export async function addTenant(page, {centers, ...fields}) {
+  await openFromHome(page, 'Tenants');
+  await page.getByRole('button', {name: 'Add tenant'}).first().click();
+  await fillLegalDetails(page, fields);
+  await pickSeveral(page, 'Centers', centers);
+  await press(page, 'Save');
+  await expect(shown(page, 'Users')).toBeVisible();
+}
+
+/** From any screen, as an executive. */
+export async function setOperatorDetails(page, fields) {
+  await openFromHome(page, 'Operator details');
+  await fillLegalDetails(page, fields);
+  await press(page, 'Save');
+  await expect(shown(page, 'Saved')).toBeVisible();
 }
