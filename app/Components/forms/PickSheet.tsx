@@ -87,8 +87,9 @@ export function PickSheet<Value extends OptionValue>({
 
   function withoutMatches(): ReactElement {
     if (query?.isFetching) return <Spinner />;
-    if (query?.error)
+    if (query?.error) {
       return <FailureState error={query.error} onRetry={query.refetch} />;
+    }
     return search ? (
       <NoMatches />
     ) : (

@@ -82,8 +82,9 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   ): Promise<void> {
     try {
       const checked = checkForm(schema, values, shown);
-      if (!checked.ok)
+      if (!checked.ok) {
         return showProblems(checked.problems, t('errors.invalid_input'));
+      }
       const sent = JSON.stringify(form.getValues());
       if ((await send(checked.value)) !== false) lastSent.current = sent;
     } catch (error) {

@@ -44,8 +44,9 @@ export function PagedList<Item extends {id: string}>({
   }
 
   function footer(): ReactElement | undefined {
-    if (query.isFetchingNextPage || (hasNextPage && isFetching))
+    if (query.isFetchingNextPage || (hasNextPage && isFetching)) {
       return <Spinner size="small" />;
+    }
     if (!hasNextPage || !error) return undefined;
     return (
       <Callout
