@@ -1,21 +1,21 @@
-import {alphabetKey, compareVietnamese} from '@sanh/common/rules/vietnamese';
+import {compareVietnamese} from '@sanh/common/rules/vietnamese';
 import {restoreIndex, writeIndex, type SearchIndex} from '../Format/layout';
 import type {IndexSource} from '../models';
 import {lineagesOf, readPhrases} from './categories';
 import {flatten, placesOf} from './grouping';
 import {buildLocations} from './locations';
 import {finish, forEach, sortByKey, type Steps} from './steps';
-import {readStores} from './stores';
+import {readStores, type Row} from './stores';
 import {buildWordTable, createVocabulary} from './vocabulary';
 
 function byName(a: {name: string}, b: {name: string}): number {
   return compareVietnamese(a.name, b.name);
 }
 
-function* alphabeticalOrder(rows: {name: string}[]): Steps<number[]> {
+function* alphabeticalOrder(rows: Row[]): Steps<number[]> {
   const keyed: {key: string; name: string; row: number}[] = [];
-  yield* forEach(rows, ({name}, row) =>
-    keyed.push({key: alphabetKey(name), name, row}),
+  yield* forEach(rows, ({alphabetKey: key, name}, row) =>
+    keyed.push({key, name, row}),
   );
   return (yield* sortByKey(keyed, byName)).map(({row}) => row);
 }

@@ -1,10 +1,9 @@
 import type {Category} from '@sanh/common/directory/models';
 import type {Steps} from './steps';
-import type {Spelling, Vocabulary} from './vocabulary';
+import type {SplitText, Vocabulary} from './vocabulary';
 
-interface Phrase {
+interface Phrase extends SplitText {
   category: number;
-  spellings: Spelling[];
 }
 
 /** By category: its own position, then its parent's, and so on up. */
@@ -33,8 +32,8 @@ export function* readPhrases(
   const byLength: Phrase[][] = [];
   function add(texts: string[], category: number): void {
     texts.forEach(text => {
-      const spellings = vocabulary.read(text);
-      (byLength[spellings.length] ??= []).push({category, spellings});
+      const {chunks, wordCount} = vocabulary.read(text);
+      (byLength[wordCount] ??= []).push({category, chunks, wordCount});
     });
   }
   names.forEach(add);

@@ -16,21 +16,24 @@ type LocationColumns = Pick<
   | 'locationUnits'
   | 'locationProfiles'
   | 'rowGapsByUnit'
-  | 'rowsByCategory'
+  | 'rowGapsByCategory'
 >;
 
 /** Takes each location's row and profile, in order of row. */
-function* listRowsByCategory(
+function* gapsByCategory(
   rows: Int32Array,
   profiles: Int32Array,
   {listingsByProfile, categoryCount}: Catalog,
 ): Steps<number[][]> {
   const lists = Array.from({length: categoryCount}, (): number[] => []);
+  const lastRows = new Int32Array(categoryCount);
   let row = -1;
   let profile = -1;
   function addRow(category: number): void {
     const list = lists[category] ?? [];
-    if (list.length === 0 || list[list.length - 1] !== row) list.push(row);
+    const gap = row - (lastRows[category] ?? 0);
+    if (gap > 0 || list.length === 0) list.push(gap);
+    lastRows[category] = row;
   }
   yield* inSlices(rows.length, NUMBERS_PER_STEP, (start, end) => {
     for (let at = start; at < end; at++) {
@@ -86,6 +89,6 @@ export function* buildLocations(
       starts: byUnit.starts,
       values: yield* pick(gaps, byUnit.positions),
     },
-    rowsByCategory: flatten(yield* listRowsByCategory(rows, profiles, catalog)),
+    rowGapsByCategory: flatten(yield* gapsByCategory(rows, profiles, catalog)),
   };
 }

@@ -3,7 +3,7 @@ import type {IndexSource} from '../models';
 import {joinLetters, splitWords} from '../Query/words';
 import {registry} from './registry';
 import {forEach, type Steps} from './steps';
-import type {Spelling, Vocabulary} from './vocabulary';
+import type {SplitText, Vocabulary} from './vocabulary';
 
 /** By store: its floor, and the serial numbers of what it shares with others. */
 export type StoreColumns = Record<
@@ -11,8 +11,15 @@ export type StoreColumns = Record<
   Int32Array
 >;
 
+export interface Row extends SplitText {
+  serial: number;
+  name: string;
+  key: string;
+  alphabetKey: string;
+}
+
 interface SharedByStores {
-  rows: {serial: number; key: string; name: string; spellings: Spelling[]}[];
+  rows: Row[];
   units: {serial: number; key: string; name: string}[];
   profiles: {traits: number; categories: number[]}[];
   columns: StoreColumns;
@@ -27,9 +34,15 @@ export function* readStores(
 ): Steps<SharedByStores> {
   const floorPositions = new Map(floorIds.map((id, at) => [id, at]));
   const categoryPositions = new Map(categoryIds.map((id, at) => [id, at]));
-  const rows = registry((name, serial) => {
-    const spellings = vocabulary.read(name);
-    return {serial, key: joinLetters(spellings), name, spellings};
+  const rows = registry((name, serial): Row => {
+    const {chunks, wordCount} = vocabulary.read(name);
+    let key = '';
+    let alphabetKey = '';
+    for (const chunk of chunks) {
+      key += chunk.letters;
+      alphabetKey += chunk.alphabetKey + ' ';
+    }
+    return {serial, name, key, alphabetKey, chunks, wordCount};
   });
   const units = registry((name, serial) => ({
     serial,
@@ -37,8 +50,10 @@ export function* readStores(
     name,
   }));
   const profiles = registry((key, serial) => {
-    const [traits, ...ids] = key.split(',');
-    const categories = ids.flatMap(id => categoryPositions.get(id) ?? []);
+    const [ids = '', traits = 0] = key.split(';');
+    const categories = ids
+      .split(',')
+      .flatMap(id => categoryPositions.get(id) ?? []);
     return {serial, traits: Number(traits), categories};
   });
 
@@ -56,9 +71,8 @@ export function* readStores(
     rowOf[count] = rows.get(store.name).serial;
     floorOf[count] = floor;
     unitOf[count] = units.get(store.unitCode).serial;
-    profileOf[count++] = profiles.get(
-      traits + ',' + store.categoryIds.join(),
-    ).serial;
+    const ids = store.categoryIds.join();
+    profileOf[count++] = profiles.get(traits ? `${ids};${traits}` : ids).serial;
   });
 
   return {

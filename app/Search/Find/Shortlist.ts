@@ -1,3 +1,4 @@
+import type {Lists} from '../Format/lists';
 import type {Reading} from '../Query/terms';
 import type {RowTest} from '../Results/locations';
 import {NO_MATCH, Penalty} from './ranks';
@@ -51,6 +52,16 @@ export class Shortlist {
     this.byRow.set(row, match);
     this.groupOf(rank).push(match);
     if (this.byRow.size >= this.limit) this.setBar();
+  }
+
+  /** Offers one list of a column that keeps rows as the gaps between them. */
+  offerAll(gaps: Lists, list: number, rank: number, evidence: Evidence): void {
+    const end = gaps.start(list + 1);
+    let row = 0;
+    for (let at = gaps.start(list); at < end && rank < this.bar; at++) {
+      row += gaps.values.at(at);
+      this.offer(row, rank, evidence);
+    }
   }
 
   /** What `find` offers ranks as corrected, and must be below `ceiling`. */

@@ -1,4 +1,4 @@
-import type {Term} from '../Query/terms';
+import {isKnown, type Term} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {visitCandidates} from './candidates';
 import {NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
@@ -14,17 +14,8 @@ const CATEGORY_TIERS: Record<number, number> = {
 
 /** The stores of the categories whose name or keyword holds the whole query. */
 export function findByCategory({index, reading, list}: Attempt): void {
-  function offerMembers(category: number, rank: number): void {
-    const {start, values} = index.rowsByCategory;
-    const evidence = {reading, words: [], category};
-    const end = start(category + 1);
-    for (let at = start(category); at < end && rank < list.bar; at++) {
-      list.offer(values.at(at), rank, evidence);
-    }
-  }
-
   function find(terms: Term[], bestLeft: number): void {
-    if (bestLeft >= list.bar) return;
+    if (bestLeft >= list.bar || !terms.every(isKnown)) return;
     const offered = new Map<number, number>();
     visitCandidates(index.phraseWords, terms, phrase => {
       const fit = rankWords(
@@ -39,7 +30,11 @@ export function findByCategory({index, reading, list}: Attempt): void {
       const rank = tier + penaltyOf(fit);
       if (rank < (offered.get(category) ?? list.bar)) {
         offered.set(category, rank);
-        offerMembers(category, rank);
+        list.offerAll(index.rowGapsByCategory, category, rank, {
+          reading,
+          words: [],
+          category,
+        });
       }
       // Phrases come shortest first, so past a longer one none equals the query.
       if (tierOf(fit) === Tier.hasWords) bestLeft = Tier.inCategory;

@@ -7,6 +7,10 @@ import {visitCandidates} from './candidates';
 import {beginningPenalty, NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
 import {leadingPenalty, rankWords} from './rankWords';
 
+function isWithin({start, end}: Span, row: number): boolean {
+  return row >= start && row < end;
+}
+
 /** Where the spaces differ, only the accents of the whole can be compared. */
 function respacedPenalty(
   {nameWords}: SearchIndex,
@@ -60,7 +64,7 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
   }
 
   function offerOther(row: number): boolean {
-    if (row >= begun.start && row < begun.end) return true;
+    if (isWithin(begun, row)) return true;
     const rank = rankWords(index.nameWords, row, terms, hasAccents);
     list.offer(row, rank < bestOther ? bestOther : rank, evidence);
     return bestOther < list.bar;
@@ -93,6 +97,7 @@ function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
   }
   if (Tier.hasBeginning >= list.bar) return;
   visitCandidates(index.nameWords, typing, row => {
+    if (typing.length === 1 && isWithin(begun, row)) return true;
     list.offer(
       row,
       rankWords(index.nameWords, row, typing, hasAccents),

@@ -1,4 +1,4 @@
-import {listAt} from '../Format/lists';
+import type {SearchIndex} from '../Format/layout';
 import {isKnown, isTelling, type Term} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {countUsers, visitCandidates} from './candidates';
@@ -10,6 +10,13 @@ interface Split {
   inCategory: Term[];
   /** Whether a part of a category's name or keyword will do. */
   isLoose: boolean;
+}
+
+function isInName(rank: number): boolean {
+  const tier = tierOf(rank);
+  return (
+    isFirm(rank) && (tier <= Tier.hasWords || tier === Tier.startsWithBeginning)
+  );
 }
 
 function combine(nameRank: number, phraseRank: number): number {
@@ -49,55 +56,54 @@ function rankCategories(
   return ranks;
 }
 
+/** Visits the categories of a row's stores, and those above them. */
+function visitListings(
+  index: SearchIndex,
+  row: number,
+  visit: (row: number, category: number) => void,
+): void {
+  const {start, values} = index.listingsByProfile;
+  const last = index.floorsByRow.start(row + 1);
+  let previous = -1;
+  for (
+    let location = index.floorsByRow.start(row);
+    location < last;
+    location++
+  ) {
+    const profile = index.locationProfiles.at(location);
+    if (profile === previous) continue;
+    previous = profile;
+    for (let at = start(profile), end = start(profile + 1); at < end; at++) {
+      visit(row, values.at(at));
+    }
+  }
+}
+
 function trySplit(attempt: Attempt, split: Split): void {
   const {index, reading, list} = attempt;
   const {inName, isLoose} = split;
-  // Whole phrases are quick to rule out. Loose ones wait for a likely name.
+  // Whole phrases are quick to rule out. Loose ones wait for a name to match.
   let ranks = isLoose ? undefined : rankCategories(attempt, split);
   if (ranks?.size === 0) return;
   const best = isLoose
     ? Tier.wordsAndPartOfCategory
     : Tier.wholeNameAndCategory;
-  const fittingByProfile = new Map<number, number[]>();
+  const words = inName.map(term => term.letters);
+  const rankName = (row: number): number =>
+    rankWords(index.nameWords, row, inName, reading.hasAccents);
 
-  function offerIfIn(
-    row: number,
-    profile: number,
-    fitting: Map<number, number>,
-  ): void {
-    let categories = fittingByProfile.get(profile);
-    if (!categories) {
-      categories = listAt(index.listingsByProfile, profile).filter(category =>
-        fitting.has(category),
-      );
-      fittingByProfile.set(profile, categories);
-    }
-    for (const category of categories) {
-      const nameRank = rankWords(
-        index.nameWords,
-        row,
-        inName,
-        reading.hasAccents,
-      );
-      if (nameRank === NO_MATCH) return;
-      const rank = combine(nameRank, fitting.get(category) ?? NO_MATCH);
-      list.offer(row, rank, {
-        reading,
-        words: inName.map(term => term.letters),
-        category,
-      });
-    }
+  function offerUnder(row: number, category: number): void {
+    const phraseRank = ranks?.get(category);
+    if (phraseRank === undefined) return;
+    const nameRank = rankName(row);
+    if (nameRank === NO_MATCH) return;
+    list.offer(row, combine(nameRank, phraseRank), {reading, words, category});
   }
 
-  const {start} = index.floorsByRow;
   visitCandidates(index.nameWords, inName, row => {
+    if (!ranks && rankName(row) === NO_MATCH) return true;
     ranks ??= rankCategories(attempt, split);
-    let previous = -1;
-    for (let at = start(row), end = start(row + 1); at < end; at++) {
-      const profile = index.locationProfiles.at(at);
-      if (profile !== previous) offerIfIn(row, profile, ranks);
-      previous = profile;
-    }
+    visitListings(index, row, offerUnder);
     return ranks.size > 0 && best < list.bar;
   });
 }
@@ -134,6 +140,8 @@ export function findByNameAndCategory(attempt: Attempt): void {
   const {list} = attempt;
   const {terms, typing} = attempt.reading;
   if (terms.length < 2 || Tier.wholeNameAndCategory >= list.bar) return;
+  // Three words found together in a name are that name, whatever else they mean.
+  if (terms.length > 2 && isInName(list.best)) return;
   trySplits(attempt, terms, false);
   if (isFirm(list.best) || Tier.wordsAndPartOfCategory >= list.bar) return;
   trySplits(attempt, terms, true);

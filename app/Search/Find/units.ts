@@ -6,21 +6,11 @@ import {Tier} from './ranks';
 export function findByUnit({index, reading, list}: Attempt): void {
   if (Tier.unit >= list.bar) return;
   const {joined} = reading;
-  const gaps = index.rowGapsByUnit;
   const {start, end} = startingWith(index.unitKeys, joined);
   for (let unit = start; unit < end; unit++) {
     const isWhole = index.unitKeys.at(unit) === joined;
     const rank = isWhole ? Tier.unit : Tier.unitBeginning;
     if (rank >= list.bar || (!isWhole && !/\d/.test(joined))) return;
-    const evidence = {reading, words: [], unit};
-    const last = gaps.start(unit + 1);
-    for (
-      let at = gaps.start(unit), row = 0;
-      at < last && rank < list.bar;
-      at++
-    ) {
-      row += gaps.values.at(at);
-      list.offer(row, rank, evidence);
-    }
+    list.offerAll(index.rowGapsByUnit, unit, rank, {reading, words: [], unit});
   }
 }

@@ -4,7 +4,7 @@ import {finish, inSlices, NUMBERS_PER_STEP, type Steps} from '../Build/steps';
 const FORMAT_VERSION = 1;
 
 const SIGNATURE = `sanh-index ${FORMAT_VERSION} `;
-const CHECKSUM_DIGITS = 8;
+const CHECKSUM_DIGITS = 7;
 const CONTENT_START = SIGNATURE.length + CHECKSUM_DIGITS;
 
 /** A part of the saved string, which is read where it lies. */
@@ -15,16 +15,25 @@ export interface Section {
 }
 
 /** An odd multiplier, 31, makes any one changed character change the sum. */
+function addToSum(
+  sum: number,
+  text: string,
+  start: number,
+  end: number,
+): number {
+  const codeAt = text.charCodeAt.bind(text);
+  for (let at = start; at < end; at++) {
+    sum = (sum * 31 + codeAt(at)) & 0x3ffffff;
+  }
+  return sum;
+}
+
 function* checksum(text: string, from: number): Steps<string> {
   let total = 0;
   yield* inSlices(text.length - from, NUMBERS_PER_STEP, (start, end) => {
-    let sum = total;
-    for (let at = from + start; at < from + end; at++) {
-      sum = ((sum << 5) - sum + text.charCodeAt(at)) | 0;
-    }
-    total = sum;
+    total = addToSum(total, text, from + start, from + end);
   });
-  return (total >>> 0).toString(16).padStart(CHECKSUM_DIGITS, '0');
+  return total.toString(16).padStart(CHECKSUM_DIGITS, '0');
 }
 
 /** `sanh-index <version> <checksum> <length>,<length>…;<sections>` */

@@ -2,6 +2,7 @@ import type {Steps} from '../Build/steps';
 import {seal, unseal, type Section} from './envelope';
 import {readLists, writeLists, type FlatLists, type Lists} from './lists';
 import {readNumbers, writeNumbers, type Numbers} from './numbers';
+import {readOffsets} from './offsets';
 import {asSorted, type SortedTexts} from './sortedTexts';
 import {readTexts, writeTexts, type Texts} from './texts';
 
@@ -42,8 +43,8 @@ const LAYOUT = {
   phraseCategories: 'numbers',
 
   categoryIds: 'texts',
-  /** By category: its rows and those of the categories below it. */
-  rowsByCategory: 'lists',
+  /** By category: its rows and those of the categories below it, as gaps. */
+  rowGapsByCategory: 'lists',
 
   centerIds: 'texts',
   floorIds: 'texts',
@@ -120,8 +121,9 @@ export function restoreIndex(saved: string): SearchIndex | undefined {
   let taken = 0;
   const next = (): Section => sections[taken++] ?? {saved, start: 0, end: 0};
   const numbers = (): Numbers => readNumbers(next());
-  const lists = (): Lists => readLists(numbers(), numbers());
-  const texts = (): Texts => readTexts(numbers(), next());
+  const offsets = (): Numbers => readOffsets(numbers(), numbers());
+  const lists = (): Lists => readLists(offsets(), numbers());
+  const texts = (): Texts => readTexts(offsets(), next());
   const wordTable = (): WordTable => ({
     words: lists(),
     accents: numbers(),

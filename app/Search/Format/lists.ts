@@ -1,5 +1,6 @@
 import type {Steps} from '../Build/steps';
 import {writeNumbers, type Numbers} from './numbers';
+import {writeOffsets} from './offsets';
 
 /** Lists of numbers, laid end to end in one column. */
 export interface Lists {
@@ -14,7 +15,7 @@ export interface FlatLists {
 }
 
 export function* writeLists({starts, values}: FlatLists): Steps<string[]> {
-  return [yield* writeNumbers(starts), yield* writeNumbers(values)];
+  return [...(yield* writeOffsets(starts)), yield* writeNumbers(values)];
 }
 
 export function readLists({at}: Numbers, values: Numbers): Lists {

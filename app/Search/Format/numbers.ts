@@ -4,7 +4,7 @@ import type {Section} from './envelope';
 // A digit is one character between the controls and the surrogates, so it
 // survives UTF-8 and any store that takes text.
 const ZERO = 0x20;
-const BASE = 0xd800 - ZERO;
+export const BASE = 0xd800 - ZERO;
 
 /** A column of whole numbers, one digit each, or two if any needs two. */
 export interface Numbers {
@@ -50,17 +50,19 @@ function toDigits(
 
 export function readNumbers({saved, start, end}: Section): Numbers {
   const first = start + 1;
+  // Hermes looks a string's method up anew on each call, unless it is bound.
+  const codeAt = saved.charCodeAt.bind(saved);
   if (saved[start] === '1') {
     return {
       length: end - first,
-      at: position => saved.charCodeAt(first + position) - ZERO,
+      at: position => codeAt(first + position) - ZERO,
     };
   }
   return {
     length: (end - first) >> 1,
     at: position =>
-      (saved.charCodeAt(first + 2 * position) - ZERO) * BASE +
-      (saved.charCodeAt(first + 2 * position + 1) - ZERO),
+      (codeAt(first + 2 * position) - ZERO) * BASE +
+      (codeAt(first + 2 * position + 1) - ZERO),
   };
 }
 

@@ -39,8 +39,13 @@ export function sortedPositionOf(texts: SortedTexts, text: string): number {
     : NONE;
 }
 
+/** Where the texts that begin with `prefix` end. */
+export function endOf(texts: SortedTexts, prefix: string): number {
+  return texts.countBefore(prefix + '\uffff');
+}
+
 export function startingWith(texts: SortedTexts, prefix: string): Span {
   const start = texts.countBefore(prefix);
   const isEmpty = start === texts.length || !texts.at(start).startsWith(prefix);
-  return {start, end: isEmpty ? start : texts.countBefore(prefix + '\uffff')};
+  return {start, end: isEmpty ? start : endOf(texts, prefix)};
 }

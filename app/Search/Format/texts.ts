@@ -1,6 +1,7 @@
 import {forEach, type Steps} from '../Build/steps';
 import type {Section} from './envelope';
-import {firstAbove, writeNumbers, type Numbers} from './numbers';
+import {firstAbove, type Numbers} from './numbers';
+import {writeOffsets} from './offsets';
 
 export const NONE = -1;
 
@@ -16,17 +17,18 @@ export function* writeTexts(texts: readonly string[]): Steps<string[]> {
   const starts = new Int32Array(texts.length + 1);
   let end = 0;
   yield* forEach(texts, (text, at) => (starts[at + 1] = end += text.length));
-  return [yield* writeNumbers(starts), texts.join('')];
+  return [...(yield* writeOffsets(starts)), texts.join('')];
 }
 
 export function readTexts(starts: Numbers, section: Section): Texts {
   const {saved, start, end} = section;
+  const slice = saved.slice.bind(saved);
   const startOf = starts.at;
   const length = starts.length - 1;
   let joined: string | undefined;
 
   function nextWith(piece: string, from: number): number {
-    joined ??= saved.slice(start, end);
+    joined ??= slice(start, end);
     while (from < length) {
       const found = joined.indexOf(piece, startOf(from));
       if (found < 0) break;
@@ -39,7 +41,7 @@ export function readTexts(starts: Numbers, section: Section): Texts {
   return {
     length,
     at: position =>
-      saved.slice(start + startOf(position), start + startOf(position + 1)),
+      slice(start + startOf(position), start + startOf(position + 1)),
     nextWith,
   };
 }

@@ -1,5 +1,5 @@
 import type {SearchIndex} from '../Format/layout';
-import {sortedPositionOf, startingWith} from '../Format/sortedTexts';
+import {endOf, sortedPositionOf, startingWith} from '../Format/sortedTexts';
 import {NONE} from '../Format/texts';
 import type {Correction} from '../models';
 import {SPELLED_WITH_Y, type Word} from './words';
@@ -36,8 +36,10 @@ export function asWhole(
 
 export function asBeginning({words}: SearchIndex, whole: Term): Term {
   const {letters, key, accents} = whole;
-  const {start: first, end} = startingWith(words, letters);
-  const start = first === whole.start ? first + 1 : first;
+  const {start, end} =
+    isKnown(whole) && key === letters
+      ? {start: whole.end, end: endOf(words, letters)}
+      : startingWith(words, letters);
   return {letters, key, accents, start, end, isWhole: false};
 }
 

@@ -59,6 +59,8 @@ export function splitWords(text: string): Word[] {
   return words;
 }
 
-export function joinLetters(words: readonly {letters: string}[]): string {
-  return words.reduce((joined, word) => joined + word.letters, '');
+export function joinLetters(words: Word[]): string {
+  let joined = '';
+  for (const word of words) joined += word.letters;
+  return joined;
 }

@@ -1,46 +1,45 @@
 import {Trait, type SearchIndex} from '../Format/layout';
 import {listAt} from '../Format/lists';
-import {positionOf, type Texts} from '../Format/texts';
-import type {SearchFilter, SearchHit, StoreLocation} from '../models';
+import {firstAbove} from '../Format/numbers';
+import {positionOf} from '../Format/texts';
+import type {SearchFilter, SearchHit, Span, StoreLocation} from '../models';
+import {describeLocation} from './describeLocation';
 
 /** Whether a row has a location that passes, in the given unit if any. */
 export type RowTest = (row: number, unit?: number) => boolean;
-type LocationTest = (row: number, location: number) => boolean;
 
-function describe(
+/** A row's first location at or after `from` that passes, or else `end`. */
+type NextPassing = (row: number, from: number, end: number) => number;
+
+/** Floors are numbered center by center, so either filter is one span of them. */
+function floorsWanted(
   index: SearchIndex,
-  row: number,
-  location: number,
-): StoreLocation {
-  const floor = index.floorsByRow.values.at(location);
-  const profile = index.locationProfiles.at(location);
-  const traits = index.profileTraits.at(profile);
-  return {
-    name: index.names.at(row),
-    centerId: index.centerIds.at(index.floorCenters.at(floor)),
-    floorId: index.floorIds.at(floor),
-    unitCode: index.unitCodes.at(index.locationUnits.at(location)),
-    categoryIds: listAt(index.categoriesByProfile, profile).map(
-      index.categoryIds.at,
-    ),
-    isService: (traits & Trait.service) !== 0,
-    hasOwnHours: (traits & Trait.ownHours) !== 0,
-  };
+  {centerId, floorId}: SearchFilter,
+): Span {
+  const {floorCenters} = index;
+  let start = 0;
+  let end = floorCenters.length;
+  if (centerId !== undefined) {
+    const center = positionOf(index.centerIds, centerId);
+    start = firstAbove(floorCenters, center - 1, start, end);
+    end = firstAbove(floorCenters, center, start, end);
+  }
+  if (floorId === undefined) return {start, end};
+  const floor = positionOf(index.floorIds, floorId);
+  return {start: Math.max(start, floor), end: Math.min(end, floor + 1)};
 }
 
-function wanted(ids: Texts, id: string | undefined): number | undefined {
-  return id === undefined ? undefined : positionOf(ids, id);
-}
-
-function locationTest(index: SearchIndex, filter: SearchFilter): LocationTest {
-  const {isService, accepts} = filter;
-  const center = wanted(index.centerIds, filter.centerId);
-  const floor = wanted(index.floorIds, filter.floorId);
-  const category = wanted(index.categoryIds, filter.categoryId);
-  const floorAt = index.floorsByRow.values.at;
+function profileTest(
+  index: SearchIndex,
+  {categoryId, isService}: SearchFilter,
+): (profile: number) => boolean {
+  const category =
+    categoryId === undefined
+      ? undefined
+      : positionOf(index.categoryIds, categoryId);
   const verdicts: Record<number, boolean> = {};
 
-  function profilePasses(profile: number): boolean {
+  function passes(profile: number): boolean {
     const service = (index.profileTraits.at(profile) & Trait.service) !== 0;
     if (isService !== undefined && isService !== service) return false;
     return (
@@ -48,28 +47,43 @@ function locationTest(index: SearchIndex, filter: SearchFilter): LocationTest {
       listAt(index.listingsByProfile, profile).includes(category)
     );
   }
+  return profile => (verdicts[profile] ??= passes(profile));
+}
 
-  return (row, location) => {
-    const on = floorAt(location);
-    if (floor !== undefined && on !== floor) return false;
-    if (center !== undefined && index.floorCenters.at(on) !== center) {
-      return false;
+function compile(index: SearchIndex, filter: SearchFilter): NextPassing {
+  const floors = floorsWanted(index, filter);
+  const profilePasses = profileTest(index, filter);
+  const floorAt = index.floorsByRow.values.at;
+  const {accepts} = filter;
+  return (row, from, end) => {
+    for (let at = from; at < end; at++) {
+      const floor = floorAt(at);
+      if (floor < floors.start || floor >= floors.end) continue;
+      if (!profilePasses(index.locationProfiles.at(at))) continue;
+      if (!accepts || accepts(describeLocation(index, row, at))) return at;
     }
-    const profile = index.locationProfiles.at(location);
-    if (!(verdicts[profile] ??= profilePasses(profile))) return false;
-    return !accepts || accepts(describe(index, row, location));
+    return end;
   };
 }
 
 export function rowTest(index: SearchIndex, filter: SearchFilter): RowTest {
-  const passes = locationTest(index, filter);
+  const nextPassing = compile(index, filter);
   const {start} = index.floorsByRow;
+  // A row may be offered several times, and `accepts` is costly to ask.
+  const refused = new Set<number>();
   return (row, unit) => {
-    for (let at = start(row), end = start(row + 1); at < end; at++) {
-      if (unit !== undefined && index.locationUnits.at(at) !== unit) continue;
-      if (passes(row, at)) return true;
+    if (refused.has(row)) return false;
+    const end = start(row + 1);
+    let at = nextPassing(row, start(row), end);
+    if (at === end) refused.add(row);
+    while (
+      at < end &&
+      unit !== undefined &&
+      index.locationUnits.at(at) !== unit
+    ) {
+      at = nextPassing(row, at + 1, end);
     }
-    return false;
+    return at < end;
   };
 }
 
@@ -82,15 +96,17 @@ export function locationsOf(
   {row, unitCode}: SearchHit,
   filter: SearchFilter = {},
 ): StoreLocation[] {
-  const passes = locationTest(index, filter);
+  const nextPassing = compile(index, filter);
   const {start, values: floors} = index.floorsByRow;
   const units = index.locationUnits;
+  const end = start(row + 1);
   const found: number[] = [];
-  for (let at = start(row), end = start(row + 1); at < end; at++) {
-    if (unitCode && index.unitCodes.at(units.at(at)) !== unitCode) continue;
-    if (passes(row, at)) found.push(at);
+  let at = nextPassing(row, start(row), end);
+  for (; at < end; at = nextPassing(row, at + 1, end)) {
+    if (!unitCode || index.unitCodes.at(units.at(at)) === unitCode)
+      found.push(at);
   }
   return found
     .sort((a, b) => floors.at(a) - floors.at(b) || units.at(a) - units.at(b))
-    .map(location => describe(index, row, location));
+    .map(location => describeLocation(index, row, location));
 }
