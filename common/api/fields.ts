@@ -94,3 +94,6 @@ export const area = z
 
 /** The version or revision of a record, as the caller last saw it. */
 export const version = z.int32().min(1);
+
+/** Chosen by the sender, so that sending again creates nothing new. */
+export const localId = line(100);

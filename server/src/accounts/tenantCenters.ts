@@ -2,6 +2,7 @@ import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {isCurrent} from '../leases/leasePeriod';
 import {leases} from '../leases/tables';
 import {today, type Context, type UserContext} from '../platform/context';
+import {ApiError} from '../platform/errors';
 import {tenants} from './tables';
 
 /** In a query on `tenants`: where each is assigned or has a current lease. */
@@ -26,13 +27,21 @@ export async function centersOfTenant(
   return tenant?.centerIds ?? [];
 }
 
-/** The viewer's own centers and their tenant's. Executives are bound to none. */
-export async function centersOfViewer(ctx: UserContext): Promise<string[]> {
+export async function requireTenantIn(
+  ctx: Context,
+  tenantId: string,
+  centerId: string,
+): Promise<void> {
+  const centerIds = await centersOfTenant(ctx, tenantId);
+  if (!centerIds.includes(centerId)) throw new ApiError('not_found');
+}
+
+/** The centers whose notices and promotions are meant for the viewer. */
+export function viewerCenterIds(ctx: UserContext): SQL<string[]> {
   const {tenantId, centerIds} = ctx.viewer;
-  return [
-    ...new Set([
-      ...centerIds,
-      ...(tenantId ? await centersOfTenant(ctx, tenantId) : []),
-    ]),
-  ];
+  if (!tenantId) return sql`${sql.param(centerIds)}::uuid[]`;
+  return sql`${ctx.db
+    .select({centerIds: tenantCenterIds(ctx)})
+    .from(tenants)
+    .where(eq(tenants.id, tenantId))}::uuid[]`;
 }

@@ -49,3 +49,9 @@ export function canSee(viewer: Scoped, record: Ownership): boolean {
 export function requireScope(viewer: Scoped, record: Ownership): void {
   if (!canSee(viewer, record)) throw new ApiError('not_found');
 }
+
+/** For use cases that only tenants may call. */
+export function ownTenantId({tenantId}: Scoped): string {
+  if (!tenantId) throw new ApiError('forbidden');
+  return tenantId;
+}

@@ -1,7 +1,26 @@
 import type {Page, PageRequest} from '@sanh/common/api/paging';
-import {asc, desc, sql, type Column, type SQL} from 'drizzle-orm';
+import {and, asc, desc, sql, type Column, type SQL} from 'drizzle-orm';
 import {fieldError} from '../errors';
 import {isBadValue} from './sqlErrors';
+
+/** The rows that a query is to read. */
+export interface Window {
+  after: SQL;
+  order: SQL[];
+  limit: number;
+}
+
+export function narrow(
+  window: Window,
+  ...filters: (SQL | undefined)[]
+): Window {
+  return {...window, after: sql`${and(window.after, ...filters)}`};
+}
+
+/** Lets a list's query read one record. */
+export function only(record: SQL): Window {
+  return {after: record, order: [], limit: 1};
+}
 
 interface Paging<Row> {
   /** The sort key, ending in a unique column. None of them may be null. */
@@ -9,11 +28,7 @@ interface Paging<Row> {
   /** Without this, the greatest key, and so the newest row, comes first. */
   ascending?: boolean;
   /** Runs the query with the window's condition, order and limit. */
-  select: (window: {
-    after: SQL;
-    order: SQL[];
-    limit: number;
-  }) => PromiseLike<Row[]>;
+  select: (window: Window) => PromiseLike<Row[]>;
   /** A row's values for `by`. */
   keyOf: (row: Row) => (string | number | Date)[];
 }

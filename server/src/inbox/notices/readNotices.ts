@@ -1,0 +1,82 @@
+import type {CheckedInputOf} from '@sanh/common/api/endpoint';
+import type {Page} from '@sanh/common/api/paging';
+import type {Notice, noticeEndpoints} from '@sanh/common/inbox/endpoints';
+import {and, eq, exists, sql, type SQL} from 'drizzle-orm';
+import type {UserContext} from '../../platform/context';
+import {
+  narrow,
+  only,
+  readPage,
+  type Window,
+} from '../../platform/database/paging';
+import {found} from '../../platform/errors';
+import {mayReadNotice} from './audience';
+import {noticeReads, notices} from './tables';
+
+function wasRead({db, viewer}: UserContext): SQL {
+  return exists(
+    db
+      .select()
+      .from(noticeReads)
+      .where(
+        and(
+          eq(noticeReads.noticeId, notices.id),
+          eq(noticeReads.userId, viewer.id),
+        ),
+      ),
+  );
+}
+
+export function isUnreadNotice(ctx: UserContext): SQL {
+  return sql`${mayReadNotice(ctx)} and not ${wasRead(ctx)}`;
+}
+
+async function selectNotices(
+  ctx: UserContext,
+  {after, order, limit}: Window,
+): Promise<Notice[]> {
+  const rows = await ctx.db
+    .select({notice: notices, read: wasRead(ctx)})
+    .from(notices)
+    .where(and(mayReadNotice(ctx), after))
+    .orderBy(...order)
+    .limit(limit);
+  return rows.map(
+    ({notice: {roles, centerIds, publishedAt, ...notice}, read}) => ({
+      ...notice,
+      audience: {roles, centerIds},
+      publishedAt: publishedAt.toISOString(),
+      readBy: read ? [ctx.viewer.id] : [],
+    }),
+  );
+}
+
+export function listNotices(
+  ctx: UserContext,
+  {type, ...page}: CheckedInputOf<typeof noticeEndpoints.list>,
+): Promise<Page<Notice>> {
+  return readPage(page, {
+    by: [notices.publishedAt, notices.id],
+    select: window =>
+      selectNotices(ctx, narrow(window, type && eq(notices.type, type))),
+    keyOf: notice => [notice.publishedAt, notice.id],
+  });
+}
+
+export async function getNotice(
+  ctx: UserContext,
+  {id}: {id: string},
+): Promise<Notice> {
+  return found(await selectNotices(ctx, only(eq(notices.id, id))));
+}
+
+export async function markNoticeRead(
+  ctx: UserContext,
+  input: {id: string},
+): Promise<void> {
+  const {id} = await getNotice(ctx, input);
+  await ctx.db
+    .insert(noticeReads)
+    .values({noticeId: id, userId: ctx.viewer.id})
+    .onConflictDoNothing();
+}

@@ -1,0 +1,42 @@
+import type {CheckedInputOf} from '@sanh/common/api/endpoint';
+import type {Message, threadEndpoints} from '@sanh/common/messages/endpoints';
+import {and, eq} from 'drizzle-orm';
+import {requireTenantIn} from '../accounts/tenantCenters';
+import type {UserContext} from '../platform/context';
+import {transact} from '../platform/database/transaction';
+import {found} from '../platform/errors';
+import {requireScope} from '../platform/scope';
+import {sendMessage} from './sendMessage';
+import {threads} from './tables';
+
+export function startThread(
+  ctx: UserContext,
+  {
+    centerId,
+    tenantId,
+    ...message
+  }: CheckedInputOf<typeof threadEndpoints.start>,
+): Promise<Message> {
+  return transact(ctx, async tx => {
+    requireScope(tx.viewer, {centerId, tenantId});
+    await requireTenantIn(tx, tenantId, centerId);
+
+    await tx.db
+      .insert(threads)
+      .values({direct: true, centerId, tenantId, lastMessageAt: tx.clock.now()})
+      .onConflictDoNothing();
+    const {id} = found(
+      await tx.db
+        .select()
+        .from(threads)
+        .where(
+          and(
+            eq(threads.direct, true),
+            eq(threads.centerId, centerId),
+            eq(threads.tenantId, tenantId),
+          ),
+        ),
+    );
+    return sendMessage(tx, {id, ...message});
+  });
+}
