@@ -95,6 +95,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "only_tenant_users_have_a_tenant" CHECK (("users"."role" = 'tenant') = ("users"."tenant_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "promotion_brands" (
+	"promotion_id" uuid NOT NULL,
+	"brand_id" uuid NOT NULL,
+	CONSTRAINT "promotion_brands_promotion_id_brand_id_pk" PRIMARY KEY("promotion_id","brand_id")
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"center_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "brands" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -208,6 +222,25 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_once" UNIQUE("invoice_id","external_ref")
 );
 --> statement-breakpoint
+CREATE TABLE "notice_reads" (
+	"user_id" uuid NOT NULL,
+	"notice_id" uuid NOT NULL,
+	CONSTRAINT "notice_reads_user_id_notice_id_pk" PRIMARY KEY("user_id","notice_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"title_vi" text NOT NULL,
+	"title_en" text NOT NULL,
+	"body_vi" text NOT NULL,
+	"body_en" text NOT NULL,
+	"roles" text[] NOT NULL,
+	"center_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"author_id" uuid NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -297,6 +330,35 @@ CREATE TABLE "signatures" (
 	CONSTRAINT "one_signature_a_party" UNIQUE("round_id","party")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"local_id" text NOT NULL,
+	"body" text NOT NULL,
+	"attachment_url" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_number" UNIQUE("thread_id","number"),
+	CONSTRAINT "messages_once" UNIQUE("sender_id","local_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_reads" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"up_to" integer NOT NULL,
+	CONSTRAINT "thread_reads_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"direct" boolean NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deliveries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"status" text DEFAULT 'queued' NOT NULL,
@@ -348,11 +410,32 @@ CREATE TABLE "feeds" (
 	"position" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"local_id" text NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
+	"unit_code" text NOT NULL,
+	"category" text NOT NULL,
+	"priority" text NOT NULL,
+	"description" text NOT NULL,
+	"photo_urls" text[] NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"assignee_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "requests_once" UNIQUE("author_id","local_id")
+);
+--> statement-breakpoint
 ALTER TABLE "account_links" ADD CONSTRAINT "account_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotion_brands" ADD CONSTRAINT "promotion_brands_promotion_id_promotions_id_fk" FOREIGN KEY ("promotion_id") REFERENCES "public"."promotions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotion_brands" ADD CONSTRAINT "promotion_brands_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brands" ADD CONSTRAINT "brands_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +448,9 @@ ALTER TABLE "stores" ADD CONSTRAINT "stores_center_id_unit_code_units_center_id_
 ALTER TABLE "units" ADD CONSTRAINT "units_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reads" ADD CONSTRAINT "notice_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reads" ADD CONSTRAINT "notice_reads_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lease_documents" ADD CONSTRAINT "lease_documents_round_id_signing_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."signing_rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lease_documents" ADD CONSTRAINT "lease_documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -378,6 +464,16 @@ ALTER TABLE "signing_rounds" ADD CONSTRAINT "signing_rounds_sent_by_users_id_fk"
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_round_id_signing_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."signing_rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_document_id_lease_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."lease_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_signer_user_id_users_id_fk" FOREIGN KEY ("signer_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_center_id_centers_id_fk" FOREIGN KEY ("center_id") REFERENCES "public"."centers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tenants_created_at_id_index" ON "tenants" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "tenants_center_ids_index" ON "tenants" USING gin ("center_ids");--> statement-breakpoint
@@ -385,6 +481,11 @@ CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> st
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_center_ids_index" ON "users" USING gin ("center_ids");--> statement-breakpoint
+CREATE INDEX "promotions_end_date_index" ON "promotions" USING btree ("end_date");--> statement-breakpoint
+CREATE INDEX "promotions_center_id_end_date_index" ON "promotions" USING btree ("center_id","end_date");--> statement-breakpoint
+CREATE INDEX "brands_tenant_id_index" ON "brands" USING btree ("tenant_id");--> statement-breakpoint
+CREATE INDEX "brands_updated_at_id_index" ON "brands" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "brands_review_status_updated_at_id_index" ON "brands" USING btree ("review_status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "imports_user_id_id_index" ON "imports" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "stores_center_id_id_index" ON "stores" USING btree ("center_id","id");--> statement-breakpoint
 CREATE INDEX "stores_floor_id_index" ON "stores" USING btree ("floor_id");--> statement-breakpoint
@@ -407,6 +508,8 @@ CREATE INDEX "unpaid_by_reminder" ON "invoices" USING btree ("reminded_urgency",
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("paid_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_time_in_center" ON "payments" USING btree ("center_id","paid_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_time_of_tenant" ON "payments" USING btree ("tenant_id","paid_at","id");--> statement-breakpoint
+CREATE INDEX "notices_published_at_id_index" ON "notices" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "notices_type_published_at_id_index" ON "notices" USING btree ("type","published_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "lease_documents_round_id_index" ON "lease_documents" USING btree ("round_id");--> statement-breakpoint
@@ -418,7 +521,16 @@ CREATE INDEX "leases_status_created_at_id_index" ON "leases" USING btree ("statu
 CREATE INDEX "leases_center_id_status_created_at_id_index" ON "leases" USING btree ("center_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "leases_status_end_date_index" ON "leases" USING btree ("status","end_date");--> statement-breakpoint
 CREATE INDEX "signatures_document_id_index" ON "signatures" USING btree ("document_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_one_direct" ON "threads" USING btree ("tenant_id","center_id") WHERE "threads"."direct";--> statement-breakpoint
+CREATE INDEX "threads_last_message_at_id_index" ON "threads" USING btree ("last_message_at","id") WHERE "threads"."direct";--> statement-breakpoint
+CREATE INDEX "threads_center_id_last_message_at_id_index" ON "threads" USING btree ("center_id","last_message_at","id") WHERE "threads"."direct";--> statement-breakpoint
 CREATE INDEX "deliveries_expires_at_index" ON "deliveries" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "files_created_at_index" ON "files" USING btree ("created_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "audit_log_entity_id_at_id_index" ON "audit_log" USING btree ("entity_id","at","id");--> statement-breakpoint
-CREATE INDEX "changes_feed_position_index" ON "changes" USING btree ("feed","position");
+CREATE INDEX "changes_feed_position_index" ON "changes" USING btree ("feed","position");--> statement-breakpoint
+CREATE INDEX "requests_created_at_id_index" ON "requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_status_created_at_id_index" ON "requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_tenant_id_created_at_id_index" ON "requests" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_center_id_created_at_id_index" ON "requests" USING btree ("center_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_center_id_status_created_at_id_index" ON "requests" USING btree ("center_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_open" ON "requests" USING btree ("created_at","id") WHERE "requests"."status" in ('submitted', 'assigned', 'in_progress');

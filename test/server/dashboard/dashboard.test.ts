@@ -52,15 +52,13 @@ test("a service's unit is left out, even when it is leased", async () => {
     .insert(floors)
     .values({centerId, label: 'L1'})
     .returning();
-  await db
-    .insert(stores)
-    .values({
-      centerId,
-      unitCode,
-      floorId: floor.id,
-      name: 'ATM',
-      isService: true,
-    });
+  await db.insert(stores).values({
+    centerId,
+    unitCode,
+    floorId: floor.id,
+    name: 'ATM',
+    isService: true,
+  });
   expect(await figures()).toMatchObject({occupiedUnits: 1, lettableUnits: 1});
 });
 

@@ -1,7 +1,8 @@
 import type {Page, PageRequest} from '@sanh/common/api/paging';
+import type {BrandCopy} from '@sanh/common/brands/endpoints';
 import type {Store} from '@sanh/common/directory/models';
 import {and, eq, getTableColumns, type SQL} from 'drizzle-orm';
-import {brands, type BrandCopy} from '../../brands/tables';
+import {brands} from '../../brands/tables';
 import type {Context, UserContext} from '../../platform/context';
 import {mapPage, readPage} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
