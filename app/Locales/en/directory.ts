@@ -1,4 +1,27 @@
 export const directory = {
+  plan: {
+    label: 'Floor plan',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  hours: {
+    unset: 'No hours yet',
+    same: 'Same every day',
+    byDay: 'Day by day',
+    everyDay: 'Every day',
+    open: 'Opens',
+    close: 'Closes',
+    closed: 'Closed',
+    allDay: 'Open 24 hours',
+    overnight: '{{open}} – {{close}} next day',
+    monday: 'Monday',
+    tuesday: 'Tuesday',
+    wednesday: 'Wednesday',
+    thursday: 'Thursday',
+    friday: 'Friday',
+    saturday: 'Saturday',
+    sunday: 'Sunday',
+  },
   errors: {
     center_in_use:
       'This center has leases, requests or other records, so it cannot be removed.',
