@@ -8,6 +8,8 @@ import {general} from './general';
 import {home} from './home';
 import {inbox} from './inbox';
 import {leases} from './leases';
+import {messages} from './messages';
+import {photos} from './photos';
 import {problems} from './problems';
 import {requests} from './requests';
 import {search} from './search';
@@ -26,6 +28,8 @@ export const en = {
   home,
   inbox,
   leases,
+  messages,
+  photos,
   problems,
   requests,
   search,
