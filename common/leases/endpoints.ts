@@ -9,7 +9,7 @@ import {MAX_ANNEXES} from './rules';
 import {leaseStatus} from './status';
 import {leaseTerms, termFields} from './terms';
 
-export const leaseView = z
+const leaseView = z
   .enum(['open', 'history', 'signed', 'current', 'awaiting_me'])
   .describe(
     'history is expired or terminated, and open is the rest; current is signed and not over today.',

@@ -4,7 +4,7 @@ import {fileUrl, storedFile} from '../files/endpoints';
 import {leaseStatus} from './status';
 import {termName} from './terms';
 
-export const leaseDocument = z.object({
+const leaseDocument = z.object({
   id: z.uuid(),
   leaseId: z.uuid(),
   kind: z.enum(['contract', 'annex', 'signed_copy']),
@@ -45,7 +45,7 @@ export const signature = z.object({
 export type Signature = z.infer<typeof signature>;
 
 /** One sending of a lease, with the documents that it froze. */
-export const round = z.object({
+const round = z.object({
   id: z.uuid(),
   sentAt: z.iso.datetime(),
   signedOnPaper: z.iso.date().nullable(),
@@ -118,7 +118,7 @@ export const draftActions = [
   'lease.attached',
 ] as const;
 
-export const leaseAction = z.enum([
+const leaseAction = z.enum([
   ...draftActions,
   'lease.sent',
   'lease.viewed',
@@ -137,7 +137,7 @@ export const leaseAction = z.enum([
 ]);
 export type LeaseAction = z.infer<typeof leaseAction>;
 
-export const actionDetails = z
+const actionDetails = z
   .object({
     reason: z.string(),
     changed: z.array(termName),

@@ -95,12 +95,13 @@ export async function playOut(
   if (fate === 'sent') return sent;
 
   stage.daysAgo(age - 1.1);
-  if (fate === 'declined')
+  if (fate === 'declined') {
     return declineLease(tenant, {
       ...sent,
       reason:
         'Đề nghị giảm tiền đặt cọc xuống hai tháng tiền thuê như đã trao đổi.',
     });
+  }
   const halfSigned = await signNext(stage, sent);
   if (fate === 'tenantSigned') return halfSigned;
 

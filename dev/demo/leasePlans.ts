@@ -18,7 +18,7 @@ export const leasePlans: LeasePlan[][][] = [
     [
       ['renewed', -790, -61],
       ['signed', -400, 695],
-      ['signed', -675, 55],
+      ['signed', -674, 55],
       ['terminated', -560, 170],
       ['sent', 25, 755],
       ['tenantSigned', 18, 1113],

@@ -1,3 +1,4 @@
+import {signedStatuses} from '@sanh/common/leases/status';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../Components/feedback/Loaded';
@@ -28,6 +29,11 @@ export function LeaseDetailScreen({
       {lease => {
         const {attachments, rounds} = lease;
         const [latest] = rounds;
+        const signing = latest && !attachments && (
+          <RoundSections round={latest} />
+        );
+        // Once it is signed, the terms matter more than who signed when.
+        const signed = signedStatuses.includes(lease.status);
         return (
           <Page
             onRefresh={query.refetch}
@@ -41,13 +47,14 @@ export function LeaseDetailScreen({
             <LeaseHeading lease={lease} />
             <RenewalBanner lease={lease} />
             <LeaseNote lease={lease} />
-            {latest && !attachments && <RoundSections round={latest} />}
+            {!signed && signing}
             <Section title={t('leases.detail.terms')}>
               <Panel>
                 <TermRows lease={lease} />
               </Panel>
             </Section>
             {!!lease.clauses && <Clauses text={lease.clauses} />}
+            {signed && signing}
             {attachments && <DraftDocuments lease={lease} {...attachments} />}
             <RelatedLinks
               lease={lease}

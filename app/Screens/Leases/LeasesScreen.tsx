@@ -46,7 +46,7 @@ export function LeasesScreen(): ReactElement {
   }
 
   function empty(): ReactElement {
-    if (query || status)
+    if (query || status) {
       return (
         <EmptyState
           icon="magnify"
@@ -54,7 +54,8 @@ export function LeasesScreen(): ReactElement {
           message={t('leases.list.noMatchHint')}
         />
       );
-    if (inHistory)
+    }
+    if (inHistory) {
       return (
         <EmptyState
           icon="history"
@@ -62,6 +63,7 @@ export function LeasesScreen(): ReactElement {
           message={t('leases.list.noHistoryHint')}
         />
       );
+    }
     return (
       <EmptyState
         icon="file-document-outline"

@@ -5,11 +5,12 @@ export function premisesOf({unitCode, centerName}: LeaseSummary): string {
   return `${unitCode} · ${centerName}`;
 }
 
-/** Up to its last day, which is earlier if it was terminated. */
+/** Up to its last day, which is earlier if it was terminated after its start. */
 export function periodOf({
   startDate,
   endDate,
   terminatedOn,
 }: LeaseSummary): string {
-  return `${formatDate(startDate)} – ${formatDate(terminatedOn ?? endDate)}`;
+  const cutShort = terminatedOn && terminatedOn >= startDate;
+  return `${formatDate(startDate)} – ${formatDate(cutShort ? terminatedOn : endDate)}`;
 }

@@ -18,14 +18,17 @@ function SigningStep({lease}: {lease: Lease}): ReactElement {
   const user = useUser();
   // Shown at once, without waiting for the lease to be fetched again.
   const [receipt, setReceipt] = useState<Signature>();
-  const signature = receipt ?? standingSignature(lease, user);
+  const standing = standingSignature(lease, user);
+  const signature = standing && (receipt ?? standing);
   const [round] = lease.rounds;
   const back = {label: t('signing.leave'), onPress: () => navigation.goBack()};
 
-  if (signature?.signedAt)
+  if (signature?.signedAt) {
     return <Receipt lease={lease} signature={signature} />;
-  if (round?.signedOnPaper && round.outcome === 'completed')
+  }
+  if (round?.signedOnPaper && round.outcome === 'completed') {
     return <Receipt lease={lease} />;
+  }
   if (signature?.blocked) {
     return (
       <EmptyState

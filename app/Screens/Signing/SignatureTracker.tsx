@@ -64,8 +64,9 @@ export function SignatureTracker({round}: Props): ReactElement {
       title: t('signing.paper.signedOn', {date: formatDate(signedOnPaper)}),
     },
   ];
-  if (outcome === 'open')
+  if (outcome === 'open') {
     steps.push({...looks.pending, title: t('signing.paper.awaiting')});
+  }
   if (outcome === 'completed') {
     steps.push({
       ...looks.signed,

@@ -40,6 +40,7 @@ export function requirePrintable(
     const detail = unprintableIn(text ?? '');
     if (detail) problems[path] = {code: 'unsupported_character', detail};
   }
-  if (Object.keys(problems).length > 0)
+  if (Object.keys(problems).length > 0) {
     throw new ApiError('invalid_input', {fields: problems});
+  }
 }

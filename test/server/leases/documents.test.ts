@@ -104,6 +104,7 @@ test.each([
 
 test.each([
   ['words', 'ẵẵẵẵ '.repeat(20_000), 80_000],
+  ['tabs', `ẵ${'\t'.repeat(99_998)}ẵ`, 2],
   ['one word', 'ẵ'.repeat(100_000), 100_000],
 ])(
   '100,000 characters of clauses as %s are all printed',
@@ -202,7 +203,10 @@ test.each([
 });
 
 test('a name that the font lacks stops the sending, and is named', async () => {
-  const tenant = await addTenant(server, {legalName: '롯데 Mart'});
+  const tenant = await addTenant(server, {
+    legalName: '롯데 Mart',
+    centerIds: [mall.center.id],
+  });
   const draft = await draftLease(server, {...mall, tenant});
   const signer = await addUser(server, 'tenant', {tenantId: tenant.id});
   await expect(

@@ -73,6 +73,17 @@ test.each([
   },
 );
 
+test('only an executive can bring in a tenant from other centers', async () => {
+  const tenant = await addTenant(server);
+  await expect(draftLease(server, {...mall, tenant})).rejects.toMatchObject({
+    fields: {tenantId: {code: 'unknown_record'}},
+  });
+  const draft = await draftLease(server, {...mall, tenant, staff: executive});
+  expect(await change(staff, update, draft, {depositVnd: 1})).toMatchObject({
+    tenantId: tenant.id,
+  });
+});
+
 test('a center that does not exist is refused', async () => {
   await expect(
     draftLease(server, {...mall, staff: executive}, {centerId: randomUUID()}),
@@ -202,7 +213,7 @@ test('an annex whose name cannot be printed is refused', async () => {
 });
 
 test('a lease that was once sent keeps its tenant', async () => {
-  const {id: tenantId} = await addTenant(server);
+  const {id: tenantId} = await addTenant(server, {centerIds: [mall.center.id]});
   expect(
     await change(staff, update, await draftLease(server, mall), {tenantId}),
   ).toMatchObject({tenantId});

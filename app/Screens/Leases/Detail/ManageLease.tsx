@@ -50,8 +50,9 @@ export function ManageLease({lease}: Props): ReactElement | null {
       ({blocked, voided, signerUserId}) =>
         blocked && !voided && signerUserId !== user.id,
     )
-  )
+  ) {
     tasks.push('unblock');
+  }
   if (status === 'pending_signature') tasks.push('withdraw');
   if (runningStatuses.includes(status)) tasks.push('terminate');
   if (!manages || (!renew && tasks.length === 0)) return null;

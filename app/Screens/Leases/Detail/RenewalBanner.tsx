@@ -29,10 +29,11 @@ export function RenewalBanner({lease}: Props): ReactElement | null {
 
   function advice(): string {
     if (renewed) return t('leases.renewal.signed');
-    if (renewal)
+    if (renewal) {
       return t('leases.renewal.underWay', {
         status: t(`leases.status.${renewal.status}`),
       });
+    }
     return t(renew ? 'leases.renewal.draftIt' : 'leases.renewal.askForIt');
   }
 

@@ -27,8 +27,9 @@ export function useRenew({
   const online = useOnline();
   const manages = useMayCall(leaseEndpoints.renew);
   const [renew, {isLoading}] = useRenewLeaseMutation();
-  if (!manages || renewal || !renewableStatuses.includes(status))
+  if (!manages || renewal || !renewableStatuses.includes(status)) {
     return undefined;
+  }
 
   async function onPress(): Promise<void> {
     const agreed = await confirm({

@@ -31,10 +31,7 @@ export function LeaseForm({lease, fetchLatest}: Props): ReactElement {
   const attempt = useAttempt();
   const [create] = useCreateLeaseMutation();
   const [update, saving] = useUpdateLeaseMutation();
-  const form = useCheckedForm(
-    draftSchema,
-    lease ? draftSchema.parse(lease) : blank,
-  );
+  const form = useCheckedForm(draftSchema, lease ?? blank);
   useDraft(`lease/${lease?.id ?? 'new'}`, form);
   useDiscardGuard(form);
 
@@ -53,7 +50,7 @@ export function LeaseForm({lease, fetchLatest}: Props): ReactElement {
 
   /** Takes the other person's changes, except where this user has typed. */
   function rebase(latest: Lease): void {
-    form.reset(draftSchema.parse(latest), {keepDirtyValues: true});
+    form.reset(latest, {keepDirtyValues: true});
     form.setValue('version', latest.version);
     saving.reset();
   }

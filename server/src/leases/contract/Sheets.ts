@@ -43,8 +43,9 @@ export class Sheets {
       lang: 'vi',
       info: {Title: title, Creator: 'Sảnh'},
     });
-    for (const [name, font] of Object.entries(printFonts))
+    for (const [name, font] of Object.entries(printFonts)) {
       this.pdf.registerFont(name, font);
+    }
     this.width = this.pdf.page.width - MARGINS.left - MARGINS.right;
   }
 

@@ -48,10 +48,11 @@ function requirePrintableFacts({
   ];
   for (const text of texts) {
     const character = unprintableIn(text);
-    if (character)
+    if (character) {
       throw new ApiError('contract_unprintable', {
         detail: `“${character}” (${excerpt(text, 60)})`,
       });
+    }
   }
 }
 

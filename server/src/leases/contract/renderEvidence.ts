@@ -1,4 +1,4 @@
-import type {Bilingual, CodeMethod} from '@sanh/common/accounts/models';
+import type {CodeMethod} from '@sanh/common/accounts/models';
 import {formatZonedDateTime} from '@sanh/common/rules/format';
 import type {FullRound} from '../reading/readRounds';
 import type {SignatureRow} from '../tables';

@@ -1,6 +1,7 @@
 import type {LeaseTerms} from '@sanh/common/leases/terms';
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
+import {tenantInScope} from '../../accounts/tenants/tenantScope';
 import {centers} from '../../directory/tables';
 import {ensureUnit} from '../../directory/units';
 import {fieldError} from '../../platform/errors';
@@ -15,9 +16,16 @@ export async function admitTerms(
 ): Promise<void> {
   requireScope(tx.viewer, {centerId});
   requirePrintable({unitCode, clauses});
-  if (!(await tx.db.$count(centers, eq(centers.id, centerId))))
+  if (!(await tx.db.$count(centers, eq(centers.id, centerId)))) {
     throw fieldError('centerId', 'unknown_record');
-  if (!(await tx.db.$count(tenants, eq(tenants.id, tenantId))))
+  }
+  if (
+    !(await tx.db.$count(
+      tenants,
+      and(eq(tenants.id, tenantId), tenantInScope(tx)),
+    ))
+  ) {
     throw fieldError('tenantId', 'unknown_record');
+  }
   await ensureUnit(tx, centerId, unitCode);
 }

@@ -20,8 +20,9 @@ async function requireNoPast(
   if (
     lease.renewsLeaseId ||
     (await db.$count(rounds, eq(rounds.leaseId, lease.id)))
-  )
+  ) {
     throw new ApiError('lease_tenant_fixed');
+  }
 }
 
 export function updateLease(
@@ -31,16 +32,18 @@ export function updateLease(
   return changeLease(ctx, input, ['draft'], async (tx, lease) => {
     const before = termsOf(lease);
     const checked = checkInput(leaseTerms, {...before, ...input});
-    if (!checked.ok)
+    if (!checked.ok) {
       throw new ApiError('invalid_input', {fields: checked.problems});
+    }
 
     const terms = checked.value;
     const changed = termName.options.filter(
       name => terms[name] !== before[name],
     );
     if (changed.includes('tenantId')) await requireNoPast(tx, lease);
-    if (changed.includes('centerId'))
+    if (changed.includes('centerId')) {
       await announce(tx, 'leases', {centerId: before.centerId});
+    }
     await admitTerms(tx, terms);
 
     // An uploaded contract would go on stating the old terms.

@@ -44,7 +44,7 @@ async function inBatches(
         .where(due)
         .limit(BATCH_SIZE)
         .for('no key update', {skipLocked: true});
-      if (batch.length > 0)
+      if (batch.length > 0) {
         await work(
           tx,
           batch,
@@ -53,6 +53,7 @@ async function inBatches(
             batch.map(({id}) => id),
           ),
         );
+      }
       return batch.length;
     });
   } while (size === BATCH_SIZE);

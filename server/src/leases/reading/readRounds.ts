@@ -48,8 +48,9 @@ export async function readRounds(
       documents: [],
       signatures: [],
     };
-    if (full.documents.at(-1)?.id !== row.document.id)
+    if (full.documents.at(-1)?.id !== row.document.id) {
       full.documents.push(row.document);
+    }
     if (row.signature) full.signatures.push(row.signature);
     byId.set(full.id, full);
   }

@@ -50,8 +50,9 @@ export const openLeaseFile: FileGuard = async (ctx, {fileId, ownerId}) => {
       leases,
       and(eq(leases.id, ownerId), inScope(viewer, leases)),
     ))
-  )
+  ) {
     return false;
+  }
 
   const rounds = await readRounds(ctx, ownerId);
   if (awaitingView(ctx, rounds, fileId)) await markViewed(ctx, ownerId, fileId);

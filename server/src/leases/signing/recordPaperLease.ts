@@ -28,8 +28,9 @@ export function recordPaperLease(
       signedOnPaper: signedOn,
     });
     await freezeDocument(tx, roundId, 'signed_copy', scan);
-    for (const annex of (await readAttachments(tx, lease)).annexes)
+    for (const annex of (await readAttachments(tx, lease)).annexes) {
       await freezeDocument(tx, roundId, 'annex', annex);
+    }
 
     const userIds = (await listSigners(tx, lease)).executive.map(({id}) => id);
     await tell(tx, lease, [{userIds}], news.pleaseConfirm);

@@ -59,8 +59,9 @@ export function sendLease(ctx: UserContext, input: Sending): Promise<Lease> {
       nextSignerId: signers.tenant.id,
     });
     const contract = await freezeDocument(tx, roundId, 'contract', file);
-    for (const annex of annexes)
+    for (const annex of annexes) {
       await freezeDocument(tx, roundId, 'annex', annex);
+    }
     await tx.db.insert(signatures).values(
       signingParty.options.map((party, index) => ({
         roundId,

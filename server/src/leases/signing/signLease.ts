@@ -82,15 +82,17 @@ async function trySigning(
   // An uploaded contract keeps its hash when it is sent again with other annexes.
   const sawEarlierRound =
     version !== undefined && version <= round.leaseVersion;
-  if (sha256 !== signature.sha256 || sawEarlierRound)
+  if (sha256 !== signature.sha256 || sawEarlierRound) {
     throw new ApiError('lease_changed');
+  }
   if (signature.signedAt) return presentSignature(signature, round);
 
   requireTurn(lease, signature);
   requirePrintable({typedName, deviceId});
   const outcome = await checkCode(tx, {...codeBinding(signature), code});
-  if (outcome === 'wrong')
+  if (outcome === 'wrong') {
     return countWrongCode(tx, lease, signature, round.sentBy);
+  }
   if (outcome !== 'accepted') return new ApiError(codeErrors[outcome]);
 
   const {codeMethod, email} = await readUser(tx, tx.viewer.id);

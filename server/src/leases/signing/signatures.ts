@@ -17,8 +17,9 @@ export function ownSignature(
 }
 
 export function requireTurn(lease: LeaseRow, signature: SignatureRow): void {
-  if (lease.nextSignerId !== signature.signerUserId)
+  if (lease.nextSignerId !== signature.signerUserId) {
     throw new ApiError('not_your_turn');
+  }
   if (isBlocked(signature)) throw new ApiError('signing_blocked');
 }
 

@@ -18,8 +18,9 @@ export function unblockSigner(
     if (!signature) throw new ApiError('wrong_lease_status');
     const {roundId, signerName, signerUserId} = signature;
     // Otherwise whoever holds an executive's open phone could guess without end.
-    if (signerUserId === tx.viewer.id)
+    if (signerUserId === tx.viewer.id) {
       throw new ApiError('cannot_unblock_self');
+    }
 
     await saveSignature(tx, signature, {wrongCodes: 0});
     await saveLease(tx, lease, {}, 'lease.unblocked', {

@@ -2,7 +2,7 @@ import {PDF} from '@libpdf/core';
 
 /**
  * Adds one PDF's pages to another. The result begins with the original's very
- * bytes, unless that was linearized, which has to be written anew.
+ * bytes, unless that was linearized, which may be written anew.
  */
 export async function appendPages(
   original: Uint8Array,

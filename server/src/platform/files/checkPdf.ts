@@ -33,8 +33,9 @@ function isWhole(pdf: PDF): boolean {
 
 /** Refuses now a PDF that could not take an evidence page after it is signed. */
 export async function checkPdf(bytes: Buffer): Promise<void> {
-  if (!bytes.subarray(0, 1024).includes('%PDF-'))
+  if (!bytes.subarray(0, 1024).includes('%PDF-')) {
     throw new ApiError('not_a_pdf');
+  }
   const fault = await PDF.load(bytes)
     .then(pdf => {
       if (pdf.isEncrypted) return 'pdf_protected';

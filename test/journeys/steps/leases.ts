@@ -1,0 +1,135 @@
+import {expect} from '../../support/journey';
+import {fill} from './accounts';
+
+// Each step works in English, and starts on the lease's detail unless it says otherwise.
+
+export const button = (page, name) =>
+  page.getByRole('button', {name, exact: true});
+
+/** Leaves out the screens beneath the open one. */
+export const shown = (page, text) =>
+  page.getByText(text, {exact: true}).filter({visible: true});
+
+async function pick(page, label, name) {
+  await button(page, label).click();
+  await page.getByRole('radio', {name}).click();
+}
+
+async function openTab(page, name) {
+  await page.reload();
+  await page.getByRole('tab', {name}).click();
+}
+
+/** From any screen. */
+export function openLeases(page) {
+  return openTab(page, 'Leases');
+}
+
+/** From any screen: the newest lease of that unit. */
+export async function openLease(page, unitCode) {
+  await openLeases(page);
+  await page
+    .getByRole('button', {name: `${unitCode} ·`})
+    .first()
+    .click();
+  await expect(
+    page.getByRole('heading', {name: `${unitCode} ·`}),
+  ).toBeVisible();
+}
+
+/** From any screen. `tenant` and `center` are names, and the rest are fields by label. */
+export async function draftLease(page, {tenant, center, ...fields}) {
+  await openLeases(page);
+  await button(page, 'New lease').click();
+  await pick(page, 'Tenant', tenant);
+  await pick(page, 'Center', center);
+  await fill(page, {
+    Unit: 'l1-05',
+    Area: '32,05',
+    'Start date': '1/3/2027',
+    'End date': '28.02.2057',
+    'Base rent per m²': '450.050',
+    'Service charge per m²': '60 000',
+    Deposit: '45,000,000đ',
+    Clauses: 'Bên thuê kinh doanh đúng ngành hàng đã đăng ký.',
+    ...fields,
+  });
+  await button(page, 'Save draft').click();
+  await expect(button(page, 'Send for signature')).toBeVisible();
+}
+
+export async function editLease(page, fields) {
+  await button(page, 'Edit').click();
+  await fill(page, fields);
+  await button(page, 'Save draft').click();
+  await expect(button(page, 'Send for signature')).toBeVisible();
+}
+
+/** A side with only one candidate needs no name. */
+export async function sendLease(page, {tenantSigner, executive} = {}) {
+  await button(page, 'Send for signature').click();
+  for (const [label, name] of [
+    ['Signs first, for the tenant', tenantSigner],
+    ['Countersigns, for the operator', executive],
+  ]) {
+    if (name) await pick(page, label, name);
+    await expect(button(page, label)).not.toContainText('Choose');
+  }
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Signature tracker')).toBeVisible();
+}
+
+export async function declineLease(page, reason) {
+  await button(page, 'Read and sign').click();
+  await button(page, 'Decline').click();
+  await fill(page, {Reason: reason});
+  await button(page, 'Decline to sign').click();
+  await expect(shown(page, /^Declined by/)).toBeVisible();
+}
+
+export function pdfPages(page) {
+  return page
+    .getByTestId('pdf-pages')
+    .locator('canvas')
+    .filter({visible: true});
+}
+
+/** On the Sign screen: reads the contract, and fills in all but the code. */
+export async function readAndConsent(page, fullName) {
+  await pdfPages(page).last().scrollIntoViewIfNeeded();
+  await button(page, 'Continue to sign').click();
+  await fill(page, {'Your full name': fullName});
+  await page.getByRole('checkbox', {name: 'I have read'}).click();
+}
+
+export async function enterSigningCode(page, code) {
+  await fill(page, {'One-time code': code});
+  await button(page, 'Sign').click();
+}
+
+/** On the Sign screen. `code` is called once the server has issued one. Ends on the receipt. */
+export async function readAndSign(page, {fullName, code}) {
+  await readAndConsent(page, fullName);
+  await enterSigningCode(page, await code());
+  await expect(shown(page, 'You have signed')).toBeVisible();
+}
+
+export async function signLease(page, signer) {
+  await button(page, 'Read and sign').click();
+  await readAndSign(page, signer);
+}
+
+/** From any screen. Ends on the receipt. */
+export async function countersignLease(page, unitCode, signer) {
+  await openTab(page, 'Home');
+  await page.getByRole('button', {name: 'Countersign'}).first().click();
+  await page.getByRole('button', {name: `${unitCode} ·`}).click();
+  await readAndSign(page, signer);
+}
+
+/** Ends on the renewal's draft. */
+export async function renewLease(page) {
+  await button(page, 'Renew').first().click();
+  await button(page, 'Draft the renewal').click();
+  await expect(button(page, 'Send for signature')).toBeVisible();
+}
