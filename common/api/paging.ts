@@ -4,7 +4,10 @@ export const PAGE_SIZE = 30;
 
 /** Spread into the input of a list endpoint. */
 export const pageInput = {
-  cursor: z.string().max(2_000).optional(),
+  cursor: z
+    .string()
+    .regex(/^[\w.-]{0,2000}$/)
+    .optional(),
   limit: z.coerce.number<number>().int().min(1).max(100).default(PAGE_SIZE),
 };
 
