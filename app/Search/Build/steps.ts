@@ -53,11 +53,15 @@ export function* sortByKey<Item extends {key: string}>(
     return a.key === b.key ? breakTie(a, b) : 1;
   }
 
-  const sorted: Item[] = [];
-  for (const label of Array.from(piles.keys()).sort()) {
-    const pile = piles.get(label) ?? [];
-    pile.sort(compare).forEach(item => sorted.push(item));
+  const sorted = Array.from(piles.keys())
+    .sort()
+    .map(label => piles.get(label) ?? []);
+  let sincePause = 0;
+  for (const pile of sorted) {
+    sincePause += pile.sort(compare).length;
+    if (sincePause < ITEMS_PER_STEP) continue;
+    sincePause = 0;
     yield;
   }
-  return sorted;
+  return sorted.flat();
 }

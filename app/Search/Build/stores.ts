@@ -71,7 +71,8 @@ export function* readStores(
     rowOf[count] = rows.get(store.name).serial;
     floorOf[count] = floor;
     unitOf[count] = units.get(store.unitCode).serial;
-    const ids = store.categoryIds.join();
+    const own = store.categoryIds;
+    const ids = (own.length === 1 && own[0]) || own.join();
     profileOf[count++] = profiles.get(traits ? `${ids};${traits}` : ids).serial;
   });
 

@@ -31,14 +31,15 @@ function retry({index, list, text}: Attempt, reading: Reading): Attempt {
   return {index, list, text, reading};
 }
 
-function findByWords(attempt: Attempt): void {
+function findNames(attempt: Attempt): void {
   findByName(attempt);
   const {terms, correction} = attempt.reading;
-  if (terms.length > MOST_TYPED_WORDS) return;
-  if (terms.some(isAmpersand) && !terms.every(isAmpersand)) {
-    const others = terms.filter(term => !isAmpersand(term));
-    findByName(retry(attempt, toReading(attempt.index, others, correction)));
-  }
+  if (!terms.some(isAmpersand) || terms.every(isAmpersand)) return;
+  const others = terms.filter(term => !isAmpersand(term));
+  findByName(retry(attempt, toReading(attempt.index, others, correction)));
+}
+
+function findCategories(attempt: Attempt): void {
   findByCategory(attempt);
   findByNameAndCategory(attempt);
 }
@@ -51,19 +52,31 @@ function findCorrected(
 ): void {
   if (readings.length === 0) return;
   const {list} = attempt;
-  list.withCorrection(list.best === NO_MATCH ? NO_MATCH : rank, () =>
-    readings.forEach(reading => findByWords(retry(attempt, reading))),
-  );
+  const attempts = readings.map(reading => retry(attempt, reading));
+  list.withCorrection(list.best === NO_MATCH ? NO_MATCH : rank, () => {
+    attempts.forEach(findNames);
+    // Only the likeliest reading adds a category's many stores to what is found.
+    attempts.forEach((each, at) => {
+      if (at === 0 || !isFirm(list.best)) findCategories(each);
+    });
+  });
 }
 
-/** Each guess is made only if all before it found nothing as good. */
+/** One word may be many things: `traf` begins Trafic and is Telex for trà. */
+function isSettled({list, reading}: Attempt): boolean {
+  return reading.terms.length > 1
+    ? isFirm(list.best)
+    : isWholeWords(list.best) || list.bar <= Penalty.corrected;
+}
+
+/** Each guess is made only if all before it left the query unsettled. */
 function findByGuesses(attempt: Attempt): void {
   const {index, list, reading} = attempt;
   const asTyped = tierOf(list.best);
-  const isUnderWay = asTyped === Tier.beginningAndCategory;
 
   findCorrected(attempt, readRawKeys(index, reading), Penalty.otherAccent);
-  if (isUnderWay) return;
+  if (isSettled(attempt) || asTyped === Tier.beginningAndCategory) return;
+
   if (!isFirm(list.best)) {
     findCorrected(
       attempt,
@@ -71,21 +84,20 @@ function findByGuesses(attempt: Attempt): void {
       Tier.startsWithBeginning,
     );
   }
-  if (asTyped <= Tier.respacedBeginning || isWholeWords(list.best)) return;
-  // One word may be both: `mext` is Telex for `mẽt…`, and a slip for Next.
-  if (isFirm(list.best) && reading.terms.length > 1) return;
+  if (isSettled(attempt) || asTyped <= Tier.respacedBeginning) return;
+
   if (asTyped > Tier.abbreviated) findAbbreviated(attempt);
   const typos = readTypos(index, reading, list.best === NO_MATCH);
   findCorrected(attempt, typos, Tier.startsWithWords);
 }
 
 function findEveryWay(attempt: Attempt): void {
-  const {list, reading} = attempt;
-  findByWords(attempt);
+  const isTyped = attempt.reading.terms.length <= MOST_TYPED_WORDS;
+  findNames(attempt);
   findByUnit(attempt);
+  if (isTyped) findCategories(attempt);
   findInsideNames(attempt);
-  if (isWholeWords(list.best) || list.bar <= Penalty.corrected) return;
-  if (reading.terms.length <= MOST_TYPED_WORDS) findByGuesses(attempt);
+  if (isTyped && !isSettled(attempt)) findByGuesses(attempt);
 }
 
 export function findMatches(

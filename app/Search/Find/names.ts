@@ -53,20 +53,22 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
   const evidence = {reading, words: reading.words};
   const bestOther = terms.length > 1 ? Tier.reorderedName : Tier.hasWords;
 
+  function offerAnywhere(row: number): void {
+    const rank = rankWords(index.nameWords, row, terms, hasAccents);
+    list.offer(row, rank < bestOther ? bestOther : rank, evidence);
+  }
+
   function offerBegun(row: number): boolean {
     if (row >= begun.end) return false;
-    let rank = rankWords(index.nameWords, row, terms, hasAccents);
-    if (tierOf(rank) === Tier.hasWords) {
-      rank = Tier.startsWithWords + penaltyOf(rank);
-    }
-    list.offer(row, rank, evidence);
+    const penalty = leadingPenalty(index.nameWords, row, terms, hasAccents);
+    if (penalty === NO_MATCH) offerAnywhere(row);
+    else list.offer(row, Tier.startsWithWords + penalty, evidence);
     return Tier.startsWithWords < list.bar;
   }
 
   function offerOther(row: number): boolean {
     if (isWithin(begun, row)) return true;
-    const rank = rankWords(index.nameWords, row, terms, hasAccents);
-    list.offer(row, rank < bestOther ? bestOther : rank, evidence);
+    offerAnywhere(row);
     return bestOther < list.bar;
   }
 
@@ -97,7 +99,7 @@ function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
   }
   if (Tier.hasBeginning >= list.bar) return;
   visitCandidates(index.nameWords, typing, row => {
-    if (typing.length === 1 && isWithin(begun, row)) return true;
+    if (isWithin(begun, row)) return true;
     list.offer(
       row,
       rankWords(index.nameWords, row, typing, hasAccents),

@@ -76,8 +76,7 @@ export function wordPenalty(
   if (differing === 0) return 0;
   // A bare `mi` more often begins Minh than it spells Mỹ.
   if (typed === 0 && written & SPELLED_WITH_Y) return Penalty.missingAccent;
-  if (!queryHasAccents)
-    return differing & SPELLED_WITH_Y ? Penalty.spelling : 0;
+  if (!queryHasAccents && !(differing & SPELLED_WITH_Y)) return 0;
   return (
     beginningPenalty(typed, written) ||
     (typed & ~SPELLING && differing & ~SPELLING

@@ -35,15 +35,14 @@ function toDigits(
 ): Uint16Array | undefined {
   const count = Math.min(NUMBERS_PER_STEP, values.length - start);
   const digits = new Uint16Array(count * width);
-  for (let at = 0; at < count; at++) {
-    const value = values[start + at] ?? 0;
-    if (width === 1) {
-      if (value >= BASE) return undefined;
-      digits[at] = ZERO + value;
-    } else {
-      digits[2 * at] = ZERO + ((value / BASE) | 0);
-      digits[2 * at + 1] = ZERO + (value % BASE);
-    }
+  const isWide = width === 2;
+  for (let at = 0, next = 0; at < count; at++) {
+    let value = values[start + at] ?? 0;
+    if (isWide) {
+      digits[next++] = ZERO + ((value / BASE) | 0);
+      value %= BASE;
+    } else if (value >= BASE) return undefined;
+    digits[next++] = ZERO + value;
   }
   return digits;
 }

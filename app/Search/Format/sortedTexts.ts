@@ -1,8 +1,8 @@
 import type {Span} from '../models';
 import {NONE, type Texts} from './texts';
 
-/** Every search passes the same few texts, so each eighth is kept once read. */
-const SIGNPOST_GAP = 8;
+/** Searches pass the same texts on their way, so every other is kept once read. */
+const SIGNPOST_GAP = 2;
 
 export interface SortedTexts extends Texts {
   /** How many texts sort before this one. */

@@ -1,7 +1,6 @@
-import {countUsers, visitCandidates} from '../Find/candidates';
+import {countUsers} from '../Find/candidates';
 import type {SearchIndex} from '../Format/layout';
-import {startingWith, type SortedTexts} from '../Format/sortedTexts';
-import {NONE} from '../Format/texts';
+import {visitSimilarWords, visitWordsBeside} from './nearWords';
 import {Slip, slipBetween} from './slips';
 import {
   asWhole,
@@ -13,124 +12,78 @@ import {
 } from './terms';
 import {toWord} from './words';
 
-/** In letters. Shorter words are one slip away from too many others. */
-const SHORTEST_ALONE = 3;
-const SHORTEST_UNFINISHED = 4;
-const MOST_READINGS = 8;
-/** Words that the typed one would only begin are tried up to this many. */
-const ENOUGH_READINGS = 3;
+/** In letters. A shorter word is one slip away from very many others. */
+const LONG = 4;
 /** In names. Beside a commoner word, looking up similar words is quicker. */
 const RARE = 20;
+const MOST_WHOLE_WORDS = 8;
+const MOST_BEGUN_WORDS = 3;
 
-type Visit = (word: number) => void;
+/** Collects the indexed words that are one slip from a typed one. */
+class Suggestions {
+  private readonly seen = new Set<number>();
+  private readonly found: {word: string; cost: number}[] = [];
 
-function swap(text: string, at: number): string {
-  return (
-    text.slice(0, at) +
-    text.charAt(at + 1) +
-    text.charAt(at) +
-    text.slice(at + 2)
-  );
-}
+  constructor(
+    private readonly index: SearchIndex,
+    private readonly typed: string,
+    private readonly mayGoOn: boolean,
+  ) {}
 
-/** Wherever the slip is, the rest of the word is intact and can be looked up. */
-function visitSimilarWords(
-  words: SortedTexts,
-  typed: string,
-  visit: Visit,
-): void {
-  function beginning(text: string): void {
-    const {start, end} = startingWith(words, text);
-    for (let word = start; word < end; word++) visit(word);
-  }
-  function holding(piece: string, start: number, end: number): void {
-    let word = words.nextWith(piece, start);
-    for (
-      ;
-      word !== NONE && word < end;
-      word = words.nextWith(piece, word + 1)
-    ) {
-      visit(word);
-    }
+  readonly consider = (position: number): void => {
+    if (this.seen.has(position)) return;
+    this.seen.add(position);
+    const word = this.index.words.at(position);
+    const slip = slipBetween(this.typed, word, this.mayGoOn);
+    if (slip === Slip.none || word === this.typed) return;
+    const inWhole = slipBetween(this.typed, word, false);
+    const cost = inWhole === Slip.none ? Slip.none + slip : inWhole;
+    this.found.push({word, cost});
+  };
+
+  isEmpty(): boolean {
+    return this.found.length === 0;
   }
 
-  const middle = (typed.length + 1) >> 1;
-  const sameInitial = startingWith(words, typed.charAt(0));
-  beginning(typed.slice(0, middle));
-  beginning(swap(typed, middle - 1));
-  holding(typed.slice(middle), sameInitial.start, sameInitial.end);
-  beginning(swap(typed, 0));
-  holding(typed.slice(1), 0, words.length);
+  /** Whole words before those only begun, and likelier slips first. */
+  best(): string[] {
+    return this.found
+      .sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1))
+      .filter(
+        ({cost}, at) =>
+          at < (cost < Slip.none ? MOST_WHOLE_WORDS : MOST_BEGUN_WORDS),
+      )
+      .map(({word}) => word);
+  }
 }
 
-/** The words of the names that are likely to have the other terms. */
-function visitWordsBeside(
-  {nameWords}: SearchIndex,
-  others: Term[],
-  visit: Visit,
-): void {
-  const {start, values} = nameWords.words;
-  visitCandidates(nameWords, others, row => {
-    for (let at = start(row), end = start(row + 1); at < end; at++) {
-      visit(values.at(at));
-    }
-    return true;
-  });
-}
-
-/** The words that may have been meant, the likeliest first. */
-function wordsMeant(
+/** Looks in the names that have the query's other words, then everywhere. */
+function suggest(
   index: SearchIndex,
-  {terms, typing}: Reading,
+  typed: Reading,
   suspect: Term,
-  {isUnknown, mayBeUnfinished}: {isUnknown: boolean; mayBeUnfinished: boolean},
-): string[] {
-  const typed = suspect.letters;
-  const isLast = suspect === terms[terms.length - 1];
-  const isLong = typed.length >= SHORTEST_UNFINISHED;
-  const mayGoOn =
-    mayBeUnfinished &&
-    isLast &&
-    typed.length + terms.length > SHORTEST_UNFINISHED;
-  const seen = new Set<number>();
-  const found: {word: string; cost: number}[] = [];
+  suggestions: Suggestions,
+): void {
+  const {terms, typing} = typed;
+  const {letters} = suspect;
+  const isLong = letters.length >= LONG;
+  const isNarrow = (term: Term): boolean =>
+    isLong ? countUsers(index.nameWords, term) <= RARE : isTelling(term);
 
-  function consider(position: number): void {
-    if (seen.has(position)) return;
-    seen.add(position);
-    const word = index.words.at(position);
-    const slip = slipBetween(typed, word, mayGoOn);
-    if (slip === Slip.none || word === typed) return;
-    const inWhole = slipBetween(typed, word, false);
-    found.push({
-      word,
-      cost: inWhole === Slip.none ? Slip.none + slip : inWhole,
-    });
-  }
-
-  function lookBeside(all: Term[]): void {
-    const others = all.filter(term => term !== suspect);
-    const isNarrow = (term: Term): boolean =>
-      isLong ? countUsers(index.nameWords, term) <= RARE : isTelling(term);
+  for (const context of [terms, typing]) {
+    if (!suggestions.isEmpty() || !context.includes(suspect)) break;
+    const others = context.filter(term => term !== suspect);
     if (others.length > 1 || others.some(isNarrow)) {
-      visitWordsBeside(index, others, consider);
+      visitWordsBeside(index, others, suggestions.consider);
     }
   }
 
-  lookBeside(terms);
-  if (found.length === 0 && !isLast) lookBeside(typing);
-  const isWorthSeeking = isLong
-    ? isUnknown || terms.length === 2
-    : typed.length === SHORTEST_ALONE && terms.length === 1;
-  if (found.length === 0 && isWorthSeeking) {
-    visitSimilarWords(index.words, typed, consider);
+  const standsAlone = isLong
+    ? terms.length <= 2 || unknownTerms(typed).includes(suspect)
+    : terms.length === 1 && letters.length === LONG - 1;
+  if (standsAlone && suggestions.isEmpty()) {
+    visitSimilarWords(index, letters, suggestions.consider);
   }
-  return found
-    .sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1))
-    .filter(
-      ({cost}, at) => at < (cost < Slip.none ? MOST_READINGS : ENOUGH_READINGS),
-    )
-    .map(({word}) => word);
 }
 
 /** Readings that mend one slip in one word. */
@@ -139,20 +92,27 @@ export function readTypos(
   typed: Reading,
   mayBeUnfinished: boolean,
 ): Reading[] {
+  const {terms} = typed;
   const unknown = unknownTerms(typed);
   if (unknown.length > 1) return [];
-  return (unknown.length > 0 ? unknown : typed.terms)
-    .filter(suspect => suspect.letters.length > 1)
-    .flatMap(suspect =>
-      wordsMeant(index, typed, suspect, {
-        isUnknown: unknown.length > 0,
-        mayBeUnfinished,
-      }).map(word => {
-        const mended = asWhole(index, toWord(word, suspect.accents));
-        const terms = typed.terms.map(term =>
-          term === suspect ? mended : term,
-        );
-        return toReading(index, terms, 'typo');
-      }),
-    );
+  const shortestBegun = terms.length > 1 ? LONG - 1 : LONG;
+
+  return (unknown.length > 0 ? unknown : terms).flatMap(suspect => {
+    const {letters, accents} = suspect;
+    if (letters.length === 1) return [];
+    const mayGoOn =
+      mayBeUnfinished &&
+      suspect === terms[terms.length - 1] &&
+      letters.length >= shortestBegun;
+    const suggestions = new Suggestions(index, letters, mayGoOn);
+    suggest(index, typed, suspect, suggestions);
+    return suggestions.best().map(word => {
+      const mended = asWhole(index, toWord(word, accents));
+      return toReading(
+        index,
+        terms.map(term => (term === suspect ? mended : term)),
+        'typo',
+      );
+    });
+  });
 }

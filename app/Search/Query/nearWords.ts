@@ -1,0 +1,57 @@
+import {visitCandidates} from '../Find/candidates';
+import type {SearchIndex} from '../Format/layout';
+import {startingWith} from '../Format/sortedTexts';
+import {NONE} from '../Format/texts';
+import type {Span} from '../models';
+import type {Term} from './terms';
+
+// Two ways to list the few indexed words that a mistyped one may stand for.
+
+type Visit = (word: number) => void;
+
+function swap(text: string, at: number): string {
+  const pair = text.charAt(at + 1) + text.charAt(at);
+  return text.slice(0, at) + pair + text.slice(at + 2);
+}
+
+/** Wherever the slip is, the rest of the word is intact and can be looked up. */
+export function visitSimilarWords(
+  {words}: SearchIndex,
+  typed: string,
+  visit: Visit,
+): void {
+  function beginning(text: string): void {
+    const {start, end} = startingWith(words, text);
+    for (let word = start; word < end; word++) visit(word);
+  }
+  function holding(piece: string, {start, end}: Span): void {
+    let word = words.nextWith(piece, start);
+    while (word !== NONE && word < end) {
+      visit(word);
+      word = words.nextWith(piece, word + 1);
+    }
+  }
+
+  // From a slip in the second half back to one in the first letter.
+  const middle = (typed.length + 1) >> 1;
+  beginning(typed.slice(0, middle));
+  beginning(swap(typed, middle - 1));
+  holding(typed.slice(middle), startingWith(words, typed.charAt(0)));
+  beginning(swap(typed, 0));
+  holding(typed.slice(1), {start: 0, end: words.length});
+}
+
+/** The words of the names that are likely to have the other terms. */
+export function visitWordsBeside(
+  {nameWords}: SearchIndex,
+  others: Term[],
+  visit: Visit,
+): void {
+  const {start, values} = nameWords.words;
+  visitCandidates(nameWords, others, row => {
+    for (let at = start(row), end = start(row + 1); at < end; at++) {
+      visit(values.at(at));
+    }
+    return true;
+  });
+}
