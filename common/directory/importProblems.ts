@@ -65,7 +65,7 @@ const wording: Record<ImportProblemCode, Bilingual> = {
   },
   no_header: {
     en: 'No row names the columns of centers, categories or stores.',
-    vi: 'Không tìm thấy dòng tiêu đề của bảng trung tâm, ngành hàng hay gian hàng.',
+    vi: 'Không tìm thấy dòng tiêu đề của bảng trung tâm, ngành hàng hay cửa hàng.',
   },
   no_rows: {
     en: 'There are no rows under the header.',

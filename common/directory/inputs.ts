@@ -3,7 +3,7 @@ import * as field from '../api/fields';
 import {asProblem} from '../api/problems';
 import {fileUrl} from '../files/endpoints';
 import {textLimits} from '../rules/limits';
-import {LIST_SEPARATOR} from './cells';
+import {LIST_SEPARATOR, splitList} from './cells';
 import {specialHoursInput, weeklyHoursInput} from './hours';
 
 export const MAX_STORE_CATEGORIES = 20;
@@ -28,6 +28,9 @@ const keywords = z
   .array(field.name)
   .max(100)
   .overwrite(words => Array.from(new Set(words)));
+
+/** Keywords as one text, from a form or a file. */
+export const typedKeywords = z.string().transform(splitList).pipe(keywords);
 
 export const categoryInput = z.object({
   code: field

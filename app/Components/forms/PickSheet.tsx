@@ -1,4 +1,3 @@
-import {fold} from '@sanh/common/rules/vietnamese';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -14,6 +13,7 @@ import type {QueryStatus} from '../feedback/Loaded';
 import {NoMatches} from '../feedback/NoMatches';
 import {Spinner} from '../feedback/Spinner';
 import {Sheet} from '../layout/Sheet';
+import {hasEveryWord} from '../lists/hasEveryWord';
 import {space} from '../theme/tokens';
 
 export interface OptionSource<Value extends OptionValue> {
@@ -47,11 +47,9 @@ function matching<Value extends OptionValue>(
   options: readonly Option<Value>[],
   search: string,
 ): readonly Option<Value>[] {
-  const words = fold(search).split(/\s+/);
-  return options.filter(({label, detail = ''}) => {
-    const text = fold(`${label} ${detail}`);
-    return words.every(word => text.includes(word));
-  });
+  return options.filter(({label, detail = ''}) =>
+    hasEveryWord(`${label} ${detail}`, search),
+  );
 }
 
 export function PickSheet<Value extends OptionValue>({

@@ -13,6 +13,7 @@ import {
   MAX_STORE_CATEGORIES,
   pinOffset,
   storeInput,
+  typedKeywords,
 } from '@sanh/common/directory/inputs';
 import {z} from 'zod';
 
@@ -39,7 +40,7 @@ const list = z.string().transform(splitList);
 const blankAsNull = z.string().transform(cell => cell.trim() || null);
 const pin = blankAsNull.pipe(coordinate.pipe(pinOffset).nullable()).optional();
 const categoryCode = categoryInput.shape.code;
-const keywords = list.pipe(categoryInput.shape.keywordsVi.unwrap()).optional();
+const keywords = typedKeywords.optional();
 
 export const centerFormat = defineFormat({
   kind: 'centers',
@@ -113,10 +114,10 @@ export const storeFormat = defineFormat({
     floor: ['floor', 'Tầng', 'level', 'Lầu'],
     unitCode: [
       'unit',
+      'Mặt bằng',
       'Mã lô',
       'unit code',
       'Lô',
-      'Mặt bằng',
       'Mã mặt bằng',
       'Gian',
       'Mã gian',

@@ -1,0 +1,11 @@
+import type {ImportStatus} from '@sanh/common/directory/importEndpoints';
+import type {Tone} from '../../../Components/theme/palette';
+
+export const importTones: Record<ImportStatus, Tone> = {
+  checking: 'info',
+  ready: 'warning',
+  refused: 'danger',
+  importing: 'info',
+  done: 'success',
+  failed: 'danger',
+};
