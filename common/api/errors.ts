@@ -4,7 +4,6 @@ import {brandErrors} from '../brands/errors';
 import {directoryErrors} from '../directory/errors';
 import {feeErrors} from '../fees/errors';
 import {fileErrors} from '../files/errors';
-import {inboxErrors} from '../inbox/errors';
 import {leaseErrors} from '../leases/errors';
 import {requestErrors} from '../requests/errors';
 import {generalErrors} from './errorCatalog';
@@ -19,7 +18,6 @@ export const errorCatalog = {
   ...feeErrors,
   ...requestErrors,
   ...brandErrors,
-  ...inboxErrors,
 };
 export type ErrorCode = keyof typeof errorCatalog;
 

@@ -2,9 +2,11 @@ import type {Context} from '@sanh/server/platform/context';
 import {transact} from '@sanh/server/platform/database/transaction';
 import {deliveries} from '@sanh/server/platform/delivery/tables';
 import {forgetDemoCodes, seedAccounts, seedExecutive} from './accounts';
+import {seedBrands} from './brands';
 import {seedDirectory} from './directory';
 import {seedFees} from './fees';
 import {seedLeases} from './leases';
+import {readOldNotifications, seedNotices} from './notices';
 import {createStage} from './stage';
 
 /**
@@ -23,7 +25,10 @@ export async function loadDemo(
     await seedAccounts(stage);
     await seedLeases(stage);
     await seedFees(stage);
+    await seedBrands(stage);
+    await seedNotices(stage);
 
+    await readOldNotifications(stage);
     await forgetDemoCodes(stage);
     // Mail about the demo's past would only bury the mail that matters now.
     await tx.db.delete(deliveries);

@@ -5,9 +5,9 @@ import {AppState} from 'react-native';
 import {useToast} from '../../Components/feedback/useToast';
 import {useFormat} from '../../Locales/useFormat';
 import type {Unsubscribe} from '../../Models/Device';
-import {useOpenLink} from '../../Navigation/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../Redux/hooks';
 import {serverApi} from '../../Redux/serverApi';
+import {useOpenNotification} from '../useOpenNotification';
 import {useServices} from '../useServices';
 import {useSession} from '../useSession';
 
@@ -21,7 +21,7 @@ export function useLiveUpdates(): void {
   const {t} = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const openLink = useOpenLink();
+  const open = useOpenNotification();
   const dispatch = useAppDispatch();
   const {openChannel, device} = useServices();
   const {client} = useSession();
@@ -34,7 +34,7 @@ export function useLiveUpdates(): void {
   const show = useEffectEvent((notification: PersonalNotification) =>
     toast(format.pick(notification, 'title'), {
       label: t('shell.open'),
-      onPress: () => openLink(notification.link),
+      onPress: () => open(notification),
     }),
   );
 

@@ -44,7 +44,6 @@ export const en = {
     ...brands.errors,
     ...directory.errors,
     ...fees.errors,
-    ...inbox.errors,
     ...leases.errors,
     ...requests.errors,
   } satisfies Record<Failure['code'], string>,

@@ -44,7 +44,6 @@ export const vi: typeof en = {
     ...brands.errors,
     ...directory.errors,
     ...fees.errors,
-    ...inbox.errors,
     ...leases.errors,
     ...requests.errors,
   },

@@ -1,3 +1,0 @@
-import type {ErrorCatalog} from '../api/errorCatalog';
-
-export const inboxErrors = {} satisfies ErrorCatalog;
