@@ -9,6 +9,7 @@ export const search = {
   results: 'Results',
   corrected: 'Showing results for',
   recent: 'Recent',
+  clearRecent: 'Clear',
   services: 'Services',
   locations_one: '{{count}} location',
   locations_other: '{{count}} locations',

@@ -11,6 +11,7 @@ export const search: typeof en = {
   results: 'Kết quả',
   corrected: 'Đang hiển thị kết quả cho',
   recent: 'Tìm gần đây',
+  clearRecent: 'Xóa',
   services: 'Dịch vụ và tiện ích',
   locations_one: '{{count}} địa điểm',
   locations_other: '{{count}} địa điểm',

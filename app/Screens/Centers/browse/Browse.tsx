@@ -17,7 +17,8 @@ import {Shortcuts} from './Shortcuts';
 
 /** The Centers tab before anything is typed. */
 export const Browse = memo(function Browse(props: LandingProps): ReactElement {
-  const {guide, whereabouts} = props;
+  const {guide, centerId, whereabouts} = props;
+  const remembered = guide.center(centerId);
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const margins = usePageMargins();
@@ -51,6 +52,9 @@ export const Browse = memo(function Browse(props: LandingProps): ReactElement {
       ListHeaderComponent={
         <View style={styles.header}>
           {unsaved && <Callout tone="warning" message={t('search.unsaved')} />}
+          {remembered && (
+            <CenterCard guide={guide} center={remembered} onPress={open} />
+          )}
           <Shortcuts {...props} />
           <Section
             title={t('search.centers')}
@@ -71,5 +75,5 @@ export const Browse = memo(function Browse(props: LandingProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: {gap: space.xs},
-  cards: {gap: space.md, paddingTop: 0},
+  cards: {gap: space.md, paddingTop: space.xs},
 });

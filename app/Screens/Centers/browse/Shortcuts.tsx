@@ -8,15 +8,14 @@ import {Typography} from '../../../Components/display/Typography';
 import {Section} from '../../../Components/layout/Section';
 import {Shelf} from '../../../Components/layout/Shelf';
 import {space} from '../../../Components/theme/tokens';
-import {useCategoryOptions} from '../../../Hooks/Directory/useCategories';
 import {useObserved} from '../../../Hooks/Directory/useObserved';
 import {useServices} from '../../../Hooks/useServices';
 import {useFormat} from '../../../Locales/useFormat';
+import {CategoryShelf} from '../finder/CategoryShelf';
 import type {LandingProps} from '../finder/Finder';
 import {categoryIcon} from '../parts/categoryIcon';
 
 const MOST_SERVICES = 10;
-const MOST_CATEGORIES = 16;
 
 /** The searches that take one tap: recent ones, services and main categories. */
 export function Shortcuts({
@@ -29,9 +28,6 @@ export function Shortcuts({
   const {habits} = useServices();
   const recent = useObserved(habits.searches);
   const services = guide.services.slice(0, MOST_SERVICES);
-  const categories = useCategoryOptions()
-    .filter(({value}) => !guide.category(value)?.parentId)
-    .slice(0, MOST_CATEGORIES);
 
   return (
     <>
@@ -39,7 +35,7 @@ export function Shortcuts({
         <Section
           title={t('search.recent')}
           action={{
-            label: t('general.clear'),
+            label: t('search.clearRecent'),
             onPress: () => habits.searches.set([]),
           }}>
           <Shelf>
@@ -65,7 +61,7 @@ export function Shortcuts({
                 onPress={() => filters.choose({categoryId: service.id})}
                 style={styles.service}>
                 <GlyphBadge icon={categoryIcon(guide, service.id)} size={48} />
-                <Typography variant="label" centered numberOfLines={2}>
+                <Typography variant="micro" centered numberOfLines={2}>
                   {pick(service, 'name')}
                 </Typography>
               </Tappable>
@@ -73,26 +69,11 @@ export function Shortcuts({
           </Shelf>
         </Section>
       )}
-      {categories.length > 0 && (
-        <Section title={t('search.categories')}>
-          <Shelf>
-            {categories.map(({value: categoryId, label}) => (
-              <FilterChip
-                key={categoryId}
-                role="link"
-                icon={categoryIcon(guide, categoryId)}
-                label={label}
-                selected={false}
-                onPress={() => filters.choose({categoryId})}
-              />
-            ))}
-          </Shelf>
-        </Section>
-      )}
+      <CategoryShelf guide={guide} filters={filters} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  service: {minWidth: 64, maxWidth: 84, alignItems: 'center', gap: space.xs},
+  service: {width: 72, alignItems: 'center', gap: space.xs},
 });

@@ -75,17 +75,21 @@ export function Finder({
         />
         <FilterBar guide={guide} filters={filters} />
       </View>
-      {searching && (
-        <Results
-          guide={guide}
-          filters={filters}
-          whereabouts={whereabouts}
-          text={text}
-        />
-      )}
-      {/* Hidden, not removed, so that it returns at once and where it was. */}
-      <View style={searching ? styles.hidden : styles.shown}>
-        <Landing {...setting} filters={filters} onSearch={setTyped} />
+      <View style={styles.body}>
+        {/* It keeps its place and its size, so that it is back at once. */}
+        <View
+          aria-hidden={searching}
+          style={[StyleSheet.absoluteFill, searching && styles.hidden]}>
+          <Landing {...setting} filters={filters} onSearch={setTyped} />
+        </View>
+        {searching && (
+          <Results
+            guide={guide}
+            filters={filters}
+            whereabouts={whereabouts}
+            text={text}
+          />
+        )}
       </View>
     </Page>
   );
@@ -93,6 +97,6 @@ export function Finder({
 
 const styles = StyleSheet.create({
   head: {gap: space.xs, paddingTop: space.md, paddingBottom: 0},
-  shown: {flex: 1},
-  hidden: {display: 'none'},
+  body: {flex: 1},
+  hidden: {opacity: 0, pointerEvents: 'none'},
 });

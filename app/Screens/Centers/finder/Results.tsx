@@ -2,37 +2,28 @@ import {
   memo,
   useCallback,
   useEffect,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
-import {Typography} from '../../../Components/display/Typography';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {usePageMargins} from '../../../Components/layout/usePageMargins';
 import {space} from '../../../Components/theme/tokens';
 import type {Whereabouts} from '../../../Hooks/Directory/useWhereabouts';
 import {useServices} from '../../../Hooks/useServices';
 import {useAppNavigation} from '../../../Navigation/useAppNavigation';
-import {
-  locationsOf,
-  search,
-  type SearchHit,
-  type StoreLocation,
-} from '../../../Search';
+import {locationsOf, type SearchHit, type StoreLocation} from '../../../Search';
 import type {Guide} from '../../../Services/Directory/guide';
 import {useWording} from '../parts/useWording';
+import {CategoryShelf} from './CategoryShelf';
+import {CorrectionNote} from './CorrectionNote';
 import {describeHit} from './describeHit';
 import {LocationsSheet} from './LocationsSheet';
 import {NoResults} from './NoResults';
 import {ResultRow} from './ResultRow';
 import type {Filters} from './useFilters';
+import {usePagedSearch} from './usePagedSearch';
 
 interface Props {
   guide: Guide;
@@ -40,9 +31,6 @@ interface Props {
   whereabouts?: Whereabouts;
   text: string;
 }
-
-const USUAL_ROW_HEIGHT = 92;
-const MORE_ROWS = 30;
 
 export const Results = memo(function Results({
   guide,
@@ -55,18 +43,16 @@ export const Results = memo(function Results({
   const navigation = useAppNavigation();
   const margins = usePageMargins();
   const wording = useWording(guide);
-  const screenful = Math.floor(useWindowDimensions().height / USUAL_ROW_HEIGHT);
   const list = useRef<FlatList<SearchHit>>(null);
-  const question = JSON.stringify([text, filters]);
-  const [scrolled, setScrolled] = useState({question, limit: screenful});
-  const limit = scrolled.question === question ? scrolled.limit : screenful;
-  const {hits, correction} = useMemo(
-    () => search(guide.index, text, limit, filters.forSearch),
-    [guide, text, limit, filters],
+  const {hits, correction, question, screenful, loadMore} = usePagedSearch(
+    guide,
+    filters,
+    text,
   );
   const [chainName, setChainName] = useState<string>();
   const chain = hits.find(({name}) => name === chainName);
 
+  // In a ref, so that the rows' handler outlasts a keystroke.
   const latestText = useRef(text);
   useEffect(() => {
     latestText.current = correction?.text ?? text;
@@ -100,6 +86,17 @@ export const Results = memo(function Results({
     [guide, filters, habits, showOnPlan],
   );
 
+  const heading =
+    !text && filters.categoryId ? (
+      <CategoryShelf
+        guide={guide}
+        filters={filters}
+        parentId={filters.categoryId}
+      />
+    ) : (
+      correction && <CorrectionNote text={correction.text} />
+    );
+
   if (hits.length === 0)
     return <NoResults guide={guide} filters={filters} text={text} />;
   return (
@@ -112,19 +109,10 @@ export const Results = memo(function Results({
         renderItem={({item}) => (
           <ResultRow hit={item} describe={describe} onPress={open} />
         )}
-        ListHeaderComponent={
-          correction && (
-            <Typography aria-live="polite" tone="muted">
-              {t('search.corrected')}{' '}
-              <Typography variant="strong">{correction.text}</Typography>
-            </Typography>
-          )
-        }
-        onEndReached={() =>
-          hits.length === limit &&
-          setScrolled({question, limit: limit + MORE_ROWS})
-        }
-        onEndReachedThreshold={0.3}
+        ListHeaderComponent={heading}
+        initialNumToRender={screenful}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[margins, styles.rows]}
       />

@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Typography} from '../../../Components/display/Typography';
+import type {Correction} from '../../../Search';
+
+export function CorrectionNote({text}: Pick<Correction, 'text'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Typography aria-live="polite" tone="muted">
+      {t('search.corrected')} <Typography variant="strong">{text}</Typography>
+    </Typography>
+  );
+}
