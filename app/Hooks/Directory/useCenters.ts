@@ -30,3 +30,7 @@ export function useMyCenters(): Center[] {
     [centers, user],
   );
 }
+
+export function useManagesCenter(id: string): boolean {
+  return useMyCenters().some(center => center.id === id);
+}

@@ -16,7 +16,6 @@ export const search = {
   inCenters: '{{total}} centers',
   unsaved:
     'The latest directory could not be saved on this phone. Free some space to have it offline.',
-  manage: 'Manage the directory',
   empty: {
     title: 'No centers yet',
     message: 'Centers and their stores appear here once management adds them.',
@@ -76,12 +75,11 @@ export const search = {
   hours: {
     title: 'Opening hours',
     today: 'Today',
-    unknown: 'Not listed yet',
+    specialToday: 'Special hours today',
     special: 'Special hours',
-    asCenter: 'The same as the center’s.',
   },
   floors: {
-    title: 'Floors',
+    title: 'Floor plans',
     name: 'Floor {{label}}',
     none: 'This center has no floors yet.',
     places_one: '{{count}} store or service',
@@ -91,15 +89,14 @@ export const search = {
   plan: {
     title: 'Floor plan',
     show: 'Show on floor plan',
+    details: 'View details',
     unpinned: 'Not marked on the plan yet',
     unavailable:
       'The plan’s image is not on this phone yet, so only the pins are shown.',
   },
   detail: {
-    about: 'About',
     location: 'Location',
     unit: 'Unit {{code}}',
-    logo: 'Logo of {{name}}',
     editCenter: 'Edit center',
     editStore: 'Edit store',
   },

@@ -18,7 +18,6 @@ export const search: typeof en = {
   inCenters: '{{total}} trung tâm',
   unsaved:
     'Không lưu được danh bạ mới nhất trên điện thoại này. Hãy giải phóng dung lượng để dùng khi không có mạng.',
-  manage: 'Quản lý danh bạ',
   empty: {
     title: 'Chưa có trung tâm nào',
     message: 'Trung tâm và cửa hàng sẽ hiện ở đây khi ban quản lý thêm vào.',
@@ -77,12 +76,11 @@ export const search: typeof en = {
   hours: {
     title: 'Giờ mở cửa',
     today: 'Hôm nay',
-    unknown: 'Chưa có thông tin',
+    specialToday: 'Hôm nay theo giờ đặc biệt',
     special: 'Giờ đặc biệt',
-    asCenter: 'Theo giờ của trung tâm.',
   },
   floors: {
-    title: 'Các tầng',
+    title: 'Sơ đồ các tầng',
     name: 'Tầng {{label}}',
     none: 'Trung tâm này chưa có tầng nào.',
     places_one: '{{count}} cửa hàng, dịch vụ',
@@ -92,14 +90,13 @@ export const search: typeof en = {
   plan: {
     title: 'Sơ đồ tầng',
     show: 'Xem trên sơ đồ tầng',
+    details: 'Xem chi tiết',
     unpinned: 'Chưa được đánh dấu trên sơ đồ',
     unavailable: 'Ảnh sơ đồ chưa có trên điện thoại này nên chỉ hiện các ghim.',
   },
   detail: {
-    about: 'Giới thiệu',
     location: 'Vị trí',
     unit: 'Gian {{code}}',
-    logo: 'Logo của {{name}}',
     editCenter: 'Sửa trung tâm',
     editStore: 'Sửa cửa hàng',
   },

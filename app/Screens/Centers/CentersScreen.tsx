@@ -23,7 +23,7 @@ export function CentersScreen(): ReactElement {
   const mayManage = useMayCall(centerEndpoints.create);
   const manage = {
     icon: 'store-edit-outline',
-    label: t('search.manage'),
+    label: t('directory.title'),
     onPress: () => navigation.navigate('ManageDirectory'),
   } as const;
   useHeaderAction(manage, mayManage);

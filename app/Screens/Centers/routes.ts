@@ -1,5 +1,8 @@
 import type {Store} from '@sanh/common/directory/models';
 import type {ScreenTable} from '../../Navigation/ScreenTable';
+import {CenterDetailScreen} from './center/CenterDetailScreen';
+import {FloorPlanScreen} from './plan/FloorPlanScreen';
+import {StoreDetailScreen} from './store/StoreDetailScreen';
 
 export type CenterRoutes = {
   CenterDetail: {id: string};
@@ -12,4 +15,8 @@ export type CenterRoutes = {
   StoreDetail: {centerId: string; id: string};
 };
 
-export const centerScreens: Partial<ScreenTable<CenterRoutes>> = {};
+export const centerScreens: ScreenTable<CenterRoutes> = {
+  CenterDetail: {component: CenterDetailScreen, title: 'search.center'},
+  FloorPlan: {component: FloorPlanScreen, title: 'search.plan.title'},
+  StoreDetail: {component: StoreDetailScreen, title: 'search.store'},
+};

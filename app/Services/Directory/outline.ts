@@ -6,6 +6,7 @@ import type {
 } from '@sanh/common/directory/models';
 import {compareVietnamese} from '@sanh/common/rules/vietnamese';
 import type {Directory} from '../../Search';
+import {commonestFirst} from './commonestFirst';
 
 /** What identifies a store both in the index and among the records. */
 export type StoreKey = Pick<Store, 'centerId' | 'unitCode' | 'name'>;
@@ -27,17 +28,6 @@ function unitAndName({unitCode, name}: StoreKey): string {
   return `${unitCode}\n${name}`;
 }
 
-function serviceCategoryIdsOf(stores: Store[]): string[] {
-  const counts: Record<string, number> = {};
-  for (const {isService, categoryIds} of stores) {
-    if (isService)
-      categoryIds.forEach(id => (counts[id] = (counts[id] ?? 0) + 1));
-  }
-  return Object.entries(counts)
-    .sort(([, a], [, b]) => b - a)
-    .map(([id]) => id);
-}
-
 export function outlineOf({centers, categories, stores}: Directory): Outline {
   const weeks: WeeklyHours[][] = [];
   const positions: Record<string, number> = {};
@@ -53,7 +43,11 @@ export function outlineOf({centers, categories, stores}: Directory): Outline {
     categories: [...categories].sort((a, b) =>
       compareVietnamese(a.nameVi, b.nameVi),
     ),
-    serviceCategoryIds: serviceCategoryIdsOf(stores),
+    serviceCategoryIds: commonestFirst(
+      stores
+        .filter(store => store.isService)
+        .flatMap(store => store.categoryIds),
+    ),
     weeks,
     weekByStore,
   };
