@@ -1,3 +1,4 @@
+import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import type {Language} from '../accounts/models';
 import {wallClock, type IsoDate} from './dates';
 
@@ -19,6 +20,11 @@ export function formatVnd(amount: number, language: Language): string {
 
 export function formatArea(areaM2: number, language: Language): string {
   return `${formatNumber(areaM2, language)} m²`;
+}
+
+/** `+84912345678` as `+84 912 345 678`. */
+export function formatPhone(phone: string): string {
+  return formatIncompletePhoneNumber(phone);
 }
 
 /** Day first, in both languages. Also turns `YYYY-MM` into `MM/YYYY`. */

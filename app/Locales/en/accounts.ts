@@ -11,7 +11,6 @@ export const accounts = {
   allCenters: 'All centers',
   noCenters: 'Not assigned',
   secondFactor: 'One-time codes',
-  lockedUntil: 'Locked until {{time}} after five failed attempts.',
   roles: {
     tenant: 'Tenant',
     staff: 'Staff',

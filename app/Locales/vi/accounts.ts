@@ -13,7 +13,6 @@ export const accounts: typeof en = {
   allCenters: 'Tất cả trung tâm',
   noCenters: 'Chưa gán',
   secondFactor: 'Nhận mã OTP qua',
-  lockedUntil: 'Tạm khóa đến {{time}} do nhập sai 5 lần.',
   roles: {
     tenant: 'Khách thuê',
     staff: 'Nhân viên',
@@ -64,7 +63,7 @@ export const accounts: typeof en = {
   errors: {
     wrong_credentials: 'Email hoặc mật khẩu không đúng',
     account_locked:
-      'Bạn đã nhập sai quá nhiều lần. Tài khoản tạm khóa đến {{lockedUntil}}.',
+      'Nhập sai quá nhiều lần. Tài khoản tạm khóa đến {{lockedUntil}}.',
     wrong_code: 'Mã xác thực không đúng.',
     code_expired: 'Mã xác thực đã hết hạn. Vui lòng lấy mã mới.',
     code_already_used: 'Mã này vừa được sử dụng. Vui lòng chờ mã tiếp theo.',

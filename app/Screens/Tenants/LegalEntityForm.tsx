@@ -4,6 +4,7 @@ import {
 } from '@sanh/common/accounts/tenantEndpoints';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Typography} from '../../Components/display/Typography';
 import {DIGITS_AND_SEPARATORS} from '../../Components/forms/keyboards';
 import {SubmitButton} from '../../Components/forms/SubmitButton';
@@ -68,6 +69,8 @@ export function LegalEntityForm({
         name="legalName"
         label={t('tenants.legalName')}
         icon="domain"
+        multiline
+        style={styles.twoLines}
       />
       <TextField
         form={form}
@@ -89,6 +92,7 @@ export function LegalEntityForm({
         label={t('tenants.address')}
         icon="map-marker-outline"
         multiline
+        style={styles.twoLines}
       />
       <TextField
         form={form}
@@ -115,3 +119,7 @@ export function LegalEntityForm({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  twoLines: {minHeight: 72},
+});

@@ -1,4 +1,5 @@
 import type {Tenant} from '@sanh/common/accounts/tenantEndpoints';
+import {formatPhone} from '@sanh/common/rules/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FactRow} from '../../Components/display/FactRow';
@@ -21,6 +22,7 @@ const facts = [
 
 export function TenantFacts({tenant}: Props): ReactElement {
   const {t} = useTranslation();
+  const shown = {...tenant, phone: tenant.phone && formatPhone(tenant.phone)};
   return (
     <Panel>
       <Typography selectable role="heading" variant="heading">
@@ -28,11 +30,11 @@ export function TenantFacts({tenant}: Props): ReactElement {
       </Typography>
       {facts.map(
         fact =>
-          tenant[fact] && (
+          shown[fact] && (
             <FactRow
               key={fact}
               label={t(`tenants.${fact}`)}
-              value={tenant[fact]}
+              value={shown[fact]}
             />
           ),
       )}

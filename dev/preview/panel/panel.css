@@ -2,7 +2,6 @@ body {
   display: flex;
   justify-content: center;
   align-items: center;
-  gap: 40px;
   height: 100dvh;
   margin: 0;
   overflow: hidden;
@@ -22,6 +21,7 @@ body {
 
 #panel {
   width: 540px;
+  margin-left: 40px;
   max-height: calc(100dvh - 40px);
   overflow: auto;
   font:

@@ -45,7 +45,7 @@ export function AuthenticatorKey({totp}: Props): ReactElement {
           role="img"
           aria-label={t('signIn.authenticator.qr')}
           style={styles.qr}>
-          <QRCode value={totp.uri} size={152} quietZone={12} />
+          <QRCode value={totp.uri} size={184} quietZone={16} />
         </View>
         <Row>
           <View style={styles.key}>

@@ -5,7 +5,7 @@ import type {
 import type {AccountStatus} from '@sanh/common/accounts/models';
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
-import {and, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
 import {mapPage, readPage} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
@@ -13,7 +13,7 @@ import {lockouts} from '../limits/tables';
 import {accountLinks} from '../links/tables';
 import {presentUser} from '../profile';
 import {tenants, users, type UserRow} from '../tables';
-import {assignedToAny, tenantIdsIn} from '../tenants/tenantScope';
+import {assignedToAny, isAmong, tenantIdsIn} from '../tenants/tenantScope';
 import {hasWords} from '../textSearch';
 
 interface AccountRow {
@@ -41,8 +41,8 @@ function accountInScope(ctx: UserContext): SQL {
   const tenantUsers = db
     .select({id: users.id})
     .from(users)
-    .where(inArray(users.tenantId, tenantIdsIn(ctx, viewer.centerIds)));
-  return inArray(users.id, stakeholders.unionAll(tenantUsers));
+    .where(isAmong(users.tenantId, tenantIdsIn(ctx, viewer.centerIds)));
+  return isAmong(users.id, stakeholders.unionAll(tenantUsers));
 }
 
 function selectAccounts(

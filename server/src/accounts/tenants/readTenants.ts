@@ -4,21 +4,18 @@ import type {
 } from '@sanh/common/accounts/tenantEndpoints';
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
-import {
-  and,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import {and, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
 import {tenants, users} from '../tables';
 import {hasWords} from '../textSearch';
-import {managesTenant, tenantIdsIn, tenantInScope} from './tenantScope';
+import {
+  isAmong,
+  managesTenant,
+  tenantIdsIn,
+  tenantInScope,
+} from './tenantScope';
 
 function selectTenants(
   ctx: UserContext,
@@ -62,7 +59,7 @@ export function listTenants(
 ): Promise<Page<Tenant>> {
   const wanted = and(
     hasWords(tenants.searchText, query),
-    centerId ? inArray(tenants.id, tenantIdsIn(ctx, [centerId])) : undefined,
+    centerId ? isAmong(tenants.id, tenantIdsIn(ctx, [centerId])) : undefined,
   );
   return readPage(page, {
     by: [tenants.createdAt, tenants.id],

@@ -1,10 +1,9 @@
 import {
   and,
+  count,
   eq,
-  inArray,
   ne,
   not,
-  notExists,
   sql,
   type Column,
   type SQL,
@@ -15,6 +14,11 @@ import type {Context, UserContext} from '../../platform/context';
 import {isAnyOf} from '../../platform/database/columns';
 import {inScope} from '../../platform/scope';
 import {tenants} from '../tables';
+
+/** Finds the few ids first, where `in` may scan the whole table for them. */
+export function isAmong(column: Column, ids: SQLWrapper): SQL {
+  return sql`${column} = any(array${ids})`;
+}
 
 export function assignedToAny(
   column: Column,
@@ -44,7 +48,7 @@ export function tenantIdsIn(
 export function tenantInScope(ctx: UserContext): SQL {
   const {role, tenantId, centerIds} = ctx.viewer;
   if (role === 'executive') return sql`true`;
-  if (role === 'staff') return inArray(tenants.id, tenantIdsIn(ctx, centerIds));
+  if (role === 'staff') return isAmong(tenants.id, tenantIdsIn(ctx, centerIds));
   return tenantId ? eq(tenants.id, tenantId) : sql`false`;
 }
 
@@ -57,7 +61,7 @@ export function managesTenant({db, viewer}: UserContext): SQL<boolean> {
   if (viewer.role !== 'staff') return sql`false`;
 
   const leasesElsewhere = db
-    .select({id: leases.id})
+    .select({total: count()})
     .from(leases)
     .where(
       and(
@@ -66,5 +70,5 @@ export function managesTenant({db, viewer}: UserContext): SQL<boolean> {
         not(inScope(viewer, leases)),
       ),
     );
-  return sql`(${tenants.centerIds} <@ ${sql.param(viewer.centerIds)} and ${notExists(leasesElsewhere)})`;
+  return sql`(${tenants.centerIds} <@ ${sql.param(viewer.centerIds)} and ${leasesElsewhere} = 0)`;
 }
