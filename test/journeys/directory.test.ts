@@ -9,19 +9,13 @@ import {
   addCenter,
   addFloor,
   addStore,
+  asFiles,
   checkFiles,
   importFiles,
   open,
   saveSheet,
 } from './steps/directory';
 import {agree, fill, openFromHome, press, shown} from './steps/gestures';
-
-const asFiles = csvs =>
-  Object.entries(csvs).map(([name, text]) => ({
-    name,
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  }));
 
 journey(
   'staff build a directory by hand from an empty system',

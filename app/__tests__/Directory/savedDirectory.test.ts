@@ -64,12 +64,18 @@ describe('opening', () => {
     const directory = await open(storage);
 
     expect(found(directory, 'dong ho')).toEqual([watches.name]);
-    expect(
-      directory.current.get().outline.centers.map(({name}) => name),
-    ).toEqual(['Áo', 'Đông', 'Sen']);
     expect(get).not.toHaveBeenCalledWith(keyHolding(storage, watches.id));
     expect(set).not.toHaveBeenCalled();
     expect(await directory.storesOf(sen.id)).toEqual([watches]);
+  });
+
+  test('lists centers as An, Áo, Ăn, Âu, Dung, Đông', async () => {
+    const names = ['An', 'Áo', 'Ăn', 'Âu', 'Dung', 'Đông'];
+    const {storage} = await syncedPhone(
+      names.toReversed().map(name => aCenter(name)),
+    );
+    const {outline} = (await open(storage)).current.get();
+    expect(outline.centers.map(({name}) => name)).toEqual(names);
   });
 
   test('keeps each server’s copy apart', async () => {

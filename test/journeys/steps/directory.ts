@@ -68,6 +68,13 @@ export async function addStore(page, {name, floor, unitCode, categories, pin}) {
   await expect(page.getByRole('button', {name})).toBeVisible();
 }
 
+export const asFiles = csvs =>
+  Object.entries(csvs).map(([name, text]) => ({
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  }));
+
 /** From the screen that lists an import's files. */
 export async function checkFiles(page, files) {
   for (const file of files) await chooseFile(page, 'Add a file', file);

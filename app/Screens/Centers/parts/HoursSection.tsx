@@ -25,6 +25,9 @@ export function HoursSection({guide: {now}, schedule}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const text = useHoursText();
+  const isSpecialToday = schedule.specialHours.some(
+    ({date}) => date === now.date,
+  );
   const coming = schedule.specialHours
     .filter(({date}) => date > now.date)
     .sort((a, b) => (a.date < b.date ? -1 : 1))
@@ -33,7 +36,10 @@ export function HoursSection({guide: {now}, schedule}: Props): ReactElement {
   return (
     <Section title={t('search.hours.title')}>
       <Panel>
-        <WeeklyHoursTable hours={schedule.hours} today={weekdayOf(now.date)} />
+        <WeeklyHoursTable
+          hours={schedule.hours}
+          today={isSpecialToday ? undefined : weekdayOf(now.date)}
+        />
       </Panel>
       {coming.length > 0 && (
         <Panel>

@@ -20,7 +20,7 @@ const ICONS: [RegExp, GlyphName][] = [
   [/baby|nursing/, 'baby-carriage'],
   [/pharmac/, 'pill'],
   [/coffee|caf[eé]/, 'coffee-outline'],
-  [/drink|\btea\b|juice/, 'cup-outline'],
+  [/^drink|\btea\b|juice/, 'cup-outline'],
   [/bakery|pastry|dessert|ice cream/, 'cupcake'],
   [/grocer|market|convenience|food store/, 'cart-outline'],
   [/dining|restaurant|\bfood/, 'silverware-fork-knife'],

@@ -92,5 +92,5 @@ export function FloorPlanScreen({
 }
 
 const styles = StyleSheet.create({
-  head: {paddingHorizontal: space.lg, paddingVertical: space.xs},
+  head: {gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.xs},
 });
