@@ -1,7 +1,7 @@
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
 import type {Notice, noticeEndpoints} from '@sanh/common/inbox/endpoints';
-import {and, eq, exists, sql, type SQL} from 'drizzle-orm';
+import {and, eq, notExists, sql, type SQL} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
 import {
   narrow,
@@ -13,22 +13,16 @@ import {found} from '../../platform/errors';
 import {mayReadNotice} from './audience';
 import {noticeReads, notices} from './tables';
 
-function wasRead({db, viewer}: UserContext): SQL {
-  return exists(
-    db
-      .select()
-      .from(noticeReads)
-      .where(
-        and(
-          eq(noticeReads.noticeId, notices.id),
-          eq(noticeReads.userId, viewer.id),
-        ),
-      ),
+function isOwnRead({viewer}: UserContext): SQL | undefined {
+  return and(
+    eq(noticeReads.noticeId, notices.id),
+    eq(noticeReads.userId, viewer.id),
   );
 }
 
 export function isUnreadNotice(ctx: UserContext): SQL {
-  return sql`${mayReadNotice(ctx)} and not ${wasRead(ctx)}`;
+  const ownRead = ctx.db.select().from(noticeReads).where(isOwnRead(ctx));
+  return sql`${mayReadNotice(ctx)} and ${notExists(ownRead)}`;
 }
 
 async function selectNotices(
@@ -36,17 +30,18 @@ async function selectNotices(
   {after, order, limit}: Window,
 ): Promise<Notice[]> {
   const rows = await ctx.db
-    .select({notice: notices, read: wasRead(ctx)})
+    .select({notice: notices, readerId: noticeReads.userId})
     .from(notices)
+    .leftJoin(noticeReads, isOwnRead(ctx))
     .where(and(mayReadNotice(ctx), after))
     .orderBy(...order)
     .limit(limit);
   return rows.map(
-    ({notice: {roles, centerIds, publishedAt, ...notice}, read}) => ({
+    ({notice: {roles, centerIds, publishedAt, ...notice}, readerId}) => ({
       ...notice,
       audience: {roles, centerIds},
       publishedAt: publishedAt.toISOString(),
-      readBy: read ? [ctx.viewer.id] : [],
+      readBy: readerId ? [readerId] : [],
     }),
   );
 }

@@ -22,6 +22,8 @@ export const notices = pgTable(
   },
   table => [
     index().on(table.publishedAt, table.id),
+    index().using('gin', table.centerIds),
+    index().on(table.authorId),
     index().on(table.type, table.publishedAt, table.id),
   ],
 );
