@@ -17,6 +17,9 @@ export const devSettings = {
   LOG_LEVEL: 'warn',
 } satisfies Environment;
 
+/** A schedule for a server whose daily job is run by hand. */
+export const NEVER = '0 0 31 2 *';
+
 export interface DevWorld extends World {
   clock: MovableClock;
   sms: SmsCatcher;

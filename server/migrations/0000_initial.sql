@@ -509,6 +509,8 @@ CREATE INDEX "payments_by_time" ON "payments" USING btree ("paid_at","id");--> s
 CREATE INDEX "payments_by_time_in_center" ON "payments" USING btree ("center_id","paid_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_time_of_tenant" ON "payments" USING btree ("tenant_id","paid_at","id");--> statement-breakpoint
 CREATE INDEX "notices_published_at_id_index" ON "notices" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "notices_center_ids_index" ON "notices" USING gin ("center_ids");--> statement-breakpoint
+CREATE INDEX "notices_author_id_index" ON "notices" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "notices_type_published_at_id_index" ON "notices" USING btree ("type","published_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint

@@ -2,10 +2,9 @@ import {today} from '@sanh/server/platform/context';
 import {openContext} from '@sanh/server/platform/openContext';
 import {onTestFinished} from 'vitest';
 import {createScratchDatabase} from '../../dev/databases';
-import {devSettings, startDevWorld} from '../../dev/devWorld';
+import {devSettings, NEVER, startDevWorld} from '../../dev/devWorld';
 import {startServerProcess} from '../../dev/serverProcess';
 import {actAs} from './actors';
-import {NEVER} from './testServer';
 
 /** An empty database on which a test starts real server processes. */
 export async function emptyDeployment() {

@@ -6,9 +6,7 @@ import {openContext} from '@sanh/server/platform/openContext';
 import {serve} from '@sanh/server/serve';
 import {afterAll, beforeEach} from 'vitest';
 import {createScratchDatabase} from '../../dev/databases';
-import {startDevWorld} from '../../dev/devWorld';
-
-export const NEVER = '0 0 31 2 *';
+import {NEVER, startDevWorld} from '../../dev/devWorld';
 
 /** The real server, in this process, on a database of its own. */
 export async function startTestServer(settings = {}) {

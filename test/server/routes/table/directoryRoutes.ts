@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {vi} from 'vitest';
+import {waitUntil} from '../../../../dev/waitUntil';
 import {management, ownManagement, signedIn} from './access';
 import {listOf, made, nothing} from './inputs';
 
@@ -42,7 +42,7 @@ async function checkedImport({make, ask, caller}) {
   const {id} = await make('POST /imports', caller);
   const isReady = async () =>
     (await ask(caller, 'GET /imports/:id', {id})).status === 'ready';
-  await vi.waitUntil(isReady, {timeout: 30_000});
+  await waitUntil(isReady);
   return {id};
 }
 

@@ -3,6 +3,7 @@ import {allRoutes} from '@sanh/server/areas';
 import {addUser} from '../../../support/actors';
 import {centralSystem} from '../../../support/fees';
 import {addMall} from '../../../support/records';
+import {callsTo} from '../../../support/testServer';
 import {OK} from './access';
 import {accountRoutes} from './accountRoutes';
 import {directoryRoutes} from './directoryRoutes';
@@ -75,4 +76,16 @@ export async function createScene(server) {
   const make = async (route, caller = usual(route)) =>
     ask(caller, route, await prepare(route, caller));
   return {mall, callers, prepare};
+}
+
+/** One successful call, ready for the server benchmark to time. */
+export async function prepareCall(deployment, route) {
+  const {callers, prepare} = await createScene({
+    ...deployment,
+    ...callsTo(deployment.url, () => ({})),
+  });
+  const input = await prepare(route);
+  const caller = callers[usualCaller(route)];
+  await (input.sender ?? caller).session?.();
+  return () => send(caller, route, input);
 }
