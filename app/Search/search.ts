@@ -27,8 +27,9 @@ function browse(
   const hits: SearchHit[] = [];
   for (let at = 0; at < alphabetical.length && hits.length < limit; at++) {
     const row = alphabetical.at(at);
-    if (!passes || passes(row))
+    if (!passes || passes(row)) {
       hits.push({name: names.at(row), row, words: []});
+    }
   }
   return hits;
 }

@@ -37,6 +37,7 @@ describe('the first result', () => {
     ['giày nike', 'Nike'],
     ['nike sne', 'Nike'],
     ['nike s', 'Nike'],
+    ['quanao', 'Áo Dài Mỹ Quý'],
   ])('for %j is %s, with no correction', (query, name) => {
     const {hits, correction} = search(index, query, 10);
     expect(hits[0]?.name).toBe(name);
@@ -95,6 +96,10 @@ describe('the whole list', () => {
       ],
     ],
     ['sneakers', ['Adidas', 'Giày Kim Diễm', 'Nike']],
+    [
+      'noodles',
+      ['Mr Noodles', 'Phở Ông Thuỷ', 'Теремок', '본죽 비빔밥', '海底捞'],
+    ],
     ['L2-03', ['Nike', 'Starbucks']],
     ['l2 03', ['Nike', 'Starbucks']],
     ['l203', ['Nike', 'Starbucks']],

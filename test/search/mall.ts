@@ -72,7 +72,7 @@ export const stores = [
   ...storesOf('noodles', 'Phở Ông Thuỷ|海底捞|본죽 비빔밥|Теремок'),
   ...storesOf(
     'dining',
-    "Pizza Hut|Pizza Hut Express|McDonald's|Burger King|Ăn Vặt Cô Ba|Bánh Mì Út Lý",
+    "Pizza Hut|Pizza Hut Express|McDonald's|Burger King|Mr Noodles|Ăn Vặt Cô Ba|Bánh Mì Út Lý",
   ),
   ...storesOf(
     'other',

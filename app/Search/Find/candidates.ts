@@ -1,5 +1,6 @@
 import type {WordTable} from '../Format/layout';
 import {firstAbove} from '../Format/numbers';
+import {NONE} from '../Format/texts';
 import type {Term} from '../Query/terms';
 
 /** How many names or phrases have a word that the term stands for. */
@@ -7,13 +8,20 @@ export function countUsers({users}: WordTable, {start, end}: Term): number {
   return start < end ? users.start(end) - users.start(start) : 0;
 }
 
-function hasWord({words}: WordTable, text: number, term: Term): boolean {
-  const {start, end} = term;
+/** Whether a text has the term, apart from one use of a word that is taken. */
+function hasWord(
+  {words}: WordTable,
+  text: number,
+  {start, end}: Term,
+  taken: number,
+): boolean {
   const wordAt = words.values.at;
   const last = words.start(text + 1);
   for (let at = words.start(text); at < last; at++) {
     const word = wordAt(at);
-    if (word >= start && word < end) return true;
+    if (word < start || word >= end) continue;
+    if (word !== taken) return true;
+    taken = NONE;
   }
   return false;
 }
@@ -49,12 +57,13 @@ export function visitCandidates(
   if (!rarest) return;
 
   const {start, values} = table.users;
+  const taken = rarest.isWhole ? rarest.start : NONE;
   const end = start(rarest.end);
   let at = start(rarest.start);
   if (from > 0) at = firstAbove(values, from - 1, at, end);
   for (; at < end; at++) {
     const text = values.at(at);
-    if (nextRarest && !hasWord(table, text, nextRarest)) continue;
+    if (nextRarest && !hasWord(table, text, nextRarest, taken)) continue;
     if (!visit(text)) return;
   }
 }

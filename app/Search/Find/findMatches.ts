@@ -1,14 +1,9 @@
 import type {SearchIndex} from '../Format/layout';
 import {readMangled} from '../Query/mangled';
 import {readRawKeys} from '../Query/rawKeys';
-import {
-  asWhole,
-  isTelling,
-  toReading,
-  type Reading,
-  type Term,
-} from '../Query/terms';
+import {asWhole, isTelling, toReading, type Reading} from '../Query/terms';
 import {readTypos} from '../Query/typos';
+import {readSingular, readUnjoined, withoutAmpersands} from '../Query/variants';
 import {splitWords} from '../Query/words';
 import type {Attempt} from './attempt';
 import {findByCategory} from './categories';
@@ -22,21 +17,14 @@ import {findByUnit} from './units';
 /** A query of more words is pasted text, and is only looked for as a name. */
 const MOST_TYPED_WORDS = 16;
 
-/** Names lose their `&` with other punctuation, but people spell it out. */
-function isAmpersand({letters}: Term): boolean {
-  return letters === 'and' || letters === 'va';
-}
-
 function retry({index, list, text}: Attempt, reading: Reading): Attempt {
   return {index, list, text, reading};
 }
 
 function findNames(attempt: Attempt): void {
   findByName(attempt);
-  const {terms, correction} = attempt.reading;
-  if (!terms.some(isAmpersand) || terms.every(isAmpersand)) return;
-  const others = terms.filter(term => !isAmpersand(term));
-  findByName(retry(attempt, toReading(attempt.index, others, correction)));
+  const shorter = withoutAmpersands(attempt.index, attempt.reading);
+  if (shorter) findByName(retry(attempt, shorter));
 }
 
 function findCategories(attempt: Attempt): void {
@@ -69,6 +57,11 @@ function isSettled({list, reading}: Attempt): boolean {
     : isWholeWords(list.best) || list.bar <= Penalty.corrected;
 }
 
+/** The first letter of a new word is too little to guess from, or to fail on. */
+function isJustBegun({typing}: Reading): boolean {
+  return typing.length > 1 && !typing.every(isTelling);
+}
+
 /** Each guess is made only if all before it left the query unsettled. */
 function findByGuesses(attempt: Attempt): void {
   const {index, list, reading} = attempt;
@@ -87,8 +80,21 @@ function findByGuesses(attempt: Attempt): void {
   if (isSettled(attempt) || asTyped <= Tier.respacedBeginning) return;
 
   if (asTyped > Tier.abbreviated) findAbbreviated(attempt);
+  if (isJustBegun(reading)) return;
   const typos = readTypos(index, reading, list.best === NO_MATCH);
   findCorrected(attempt, typos, Tier.startsWithWords);
+  if (isFirm(list.best)) return;
+
+  findCorrected(attempt, readUnjoined(index, reading), Penalty.otherAccent);
+}
+
+function findSingularCategories(attempt: Attempt): void {
+  const {index, list, reading} = attempt;
+  for (const singular of readSingular(index, reading)) {
+    list.withCorrection(Tier.beginningAndCategory, () =>
+      findCategories(retry(attempt, singular)),
+    );
+  }
 }
 
 function findEveryWay(attempt: Attempt): void {
@@ -97,7 +103,9 @@ function findEveryWay(attempt: Attempt): void {
   findByUnit(attempt);
   if (isTyped) findCategories(attempt);
   findInsideNames(attempt);
-  if (isTyped && !isSettled(attempt)) findByGuesses(attempt);
+  if (!isTyped) return;
+  if (!isSettled(attempt)) findByGuesses(attempt);
+  findSingularCategories(attempt);
 }
 
 export function findMatches(
@@ -110,10 +118,7 @@ export function findMatches(
   if (terms.length === 0) return findInsideNames(attempt);
   findEveryWay(attempt);
 
-  // The first letter of a new word says too little to empty the list.
-  const isJustBegun =
-    terms.length > 1 && !attempt.reading.typing.every(isTelling);
-  if (list.best === NO_MATCH && isJustBegun) {
+  if (list.best === NO_MATCH && isJustBegun(attempt.reading)) {
     findEveryWay(retry(attempt, toReading(index, terms.slice(0, -1))));
   }
 }

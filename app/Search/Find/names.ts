@@ -4,7 +4,7 @@ import type {Span} from '../models';
 import {isKnown, type Reading} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {visitCandidates} from './candidates';
-import {beginningPenalty, NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
+import {beginningPenalty, NO_MATCH, Tier} from './ranks';
 import {leadingPenalty, rankWords} from './rankWords';
 
 function isWithin({start, end}: Span, row: number): boolean {

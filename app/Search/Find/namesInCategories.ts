@@ -145,5 +145,6 @@ export function findByNameAndCategory(attempt: Attempt): void {
   trySplits(attempt, terms, false);
   if (isFirm(list.best) || Tier.wordsAndPartOfCategory >= list.bar) return;
   trySplits(attempt, terms, true);
+  if (tierOf(list.best) === Tier.wordsAndPartOfCategory) return;
   if (typing.every(isTelling)) trySplits(attempt, typing, true);
 }

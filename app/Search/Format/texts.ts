@@ -30,9 +30,13 @@ export function readTexts(starts: Numbers, section: Section): Texts {
   function nextWith(piece: string, from: number): number {
     joined ??= slice(start, end);
     while (from < length) {
-      const found = joined.indexOf(piece, startOf(from));
+      const offset = startOf(from);
+      const found = joined.indexOf(piece, offset);
       if (found < 0) break;
-      from = firstAbove(starts, found, from + 1, length);
+      // Texts are seldom empty, so a hit that is near narrows the search.
+      const near = from + 1 + found - offset;
+      const bound = near < length && startOf(near) > found ? near : length;
+      from = firstAbove(starts, found, from + 1, bound);
       if (found + piece.length <= startOf(from)) return from - 1;
     }
     return NONE;

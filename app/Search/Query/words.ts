@@ -16,7 +16,7 @@ const APOSTROPHE = /['`´ʼ‘’\u00ad\u200b]/;
 // Hermes has no \p{L}, so this lists what is not a letter: punctuation,
 // symbols and emoji. Every other script counts as letters.
 const NOT_A_LETTER =
-  /[^0-9a-z\u00c0-\uffff]|[×÷ʼ\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb\ud800-\udfff\ufe00-\ufe6f\ufeff-\uff0f\ufffd]/;
+  /[^0-9a-z\u00c0-\uffff]|[×÷ʼ\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb\ud800-\udfff]|[\ufe00-\ufe6f\ufeff-\uff0f\ufffd]/;
 
 /** Takes the base of a character, as `letterOf` gives it. */
 export function isLetter(base: string): boolean {

@@ -1,3 +1,4 @@
+import {compareVietnamese} from '@sanh/common/rules/vietnamese';
 import {Trait, type SearchIndex} from '../Format/layout';
 import {listAt} from '../Format/lists';
 import {firstAbove} from '../Format/numbers';
@@ -103,10 +104,21 @@ export function locationsOf(
   const found: number[] = [];
   let at = nextPassing(row, start(row), end);
   for (; at < end; at = nextPassing(row, at + 1, end)) {
-    if (!unitCode || index.unitCodes.at(units.at(at)) === unitCode)
+    if (!unitCode || index.unitCodes.at(units.at(at)) === unitCode) {
       found.push(at);
+    }
   }
+  const byProfile = (a: number, b: number): number =>
+    compareVietnamese(
+      JSON.stringify(describeLocation(index, row, a)),
+      JSON.stringify(describeLocation(index, row, b)),
+    );
   return found
-    .sort((a, b) => floors.at(a) - floors.at(b) || units.at(a) - units.at(b))
+    .sort(
+      (a, b) =>
+        floors.at(a) - floors.at(b) ||
+        units.at(a) - units.at(b) ||
+        byProfile(a, b),
+    )
     .map(location => describeLocation(index, row, location));
 }
