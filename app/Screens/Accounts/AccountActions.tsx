@@ -41,8 +41,9 @@ export function AccountActions({
       action: t('accounts.disable.action'),
       danger: true,
     });
-    if (agreed)
+    if (agreed) {
       await attempt(() => disable({id}).unwrap(), t('accounts.disable.done'));
+    }
   }
 
   return (

@@ -1,5 +1,5 @@
 import {accountEndpoints} from '@sanh/common/accounts/accountEndpoints';
-import {language} from '@sanh/common/accounts/models';
+import {language, type Role} from '@sanh/common/accounts/models';
 import {hasCenters, invitableRoles} from '@sanh/common/accounts/roles';
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {ReactElement} from 'react';
@@ -37,7 +37,7 @@ export function AccountForm({initial, onSave}: Props): ReactElement {
   useDraft(`account/${initial.id ?? initial.tenantId ?? 'new'}`, form);
   useDiscardGuard(form);
   const inviting = !initial.id;
-  const role = form.watch('role');
+  const role: Role = form.watch('role');
 
   return (
     <Page

@@ -7,8 +7,9 @@ export function createLinks(): Links {
 
   return {
     subscribe(listener) {
-      if (!launchReported)
+      if (!launchReported) {
         void Linking.getInitialURL().then(url => url && listener(url));
+      }
       launchReported = true;
       const subscription = Linking.addEventListener('url', ({url}) =>
         listener(url),

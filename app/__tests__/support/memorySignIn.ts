@@ -10,8 +10,9 @@ export function allowSignIn(client, user, {password, code}) {
   let challengeEnd = 0;
 
   function check(right, otherwise) {
-    if (!right && Date.now() >= lockedUntil && ++failures % 5 === 0)
+    if (!right && Date.now() >= lockedUntil && ++failures % 5 === 0) {
       lockedUntil = Date.now() + 15 * MINUTE;
+    }
     if (Date.now() < lockedUntil) {
       throw refusal('account_locked', {
         lockedUntil: new Date(lockedUntil).toISOString(),

@@ -12,8 +12,9 @@ export async function announceToManagement(
   centerIds: readonly string[],
 ): Promise<void> {
   // Only executives have a center that does not exist in their scope.
-  for (const centerId of new Set([NIL, ...centerIds]))
+  for (const centerId of new Set([NIL, ...centerIds])) {
     await announce(ctx, topic, {centerId});
+  }
 }
 
 export async function announceAccount(

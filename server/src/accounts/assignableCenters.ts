@@ -10,8 +10,9 @@ export async function requireAssignable(
   {db, viewer}: UserContext,
   centerIds: readonly string[],
 ): Promise<void> {
-  if (viewer.role !== 'executive' && centerIds.length === 0)
+  if (viewer.role !== 'executive' && centerIds.length === 0) {
     throw fieldError('centerIds', 'required');
+  }
 
   const known = await db.$count(
     centers,

@@ -38,8 +38,9 @@ export async function changeCredentials(
       .where(eq(users.id, userId))
       .returning(),
   );
-  for (const table of [oneTimeCodes, enrolments, accountLinks])
+  for (const table of [oneTimeCodes, enrolments, accountLinks]) {
     await tx.db.delete(table).where(eq(table.userId, userId));
+  }
   await tx.db
     .delete(signIns)
     .where(

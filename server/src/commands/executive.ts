@@ -11,8 +11,9 @@ await runCommand(async () => {
   const given = z
     .tuple([field.email, field.name])
     .safeParse(process.argv.slice(2));
-  if (!given.success)
+  if (!given.success) {
     throw new OperatorError('Usage: npm run executive -- EMAIL "FULL NAME"');
+  }
   const [email, displayName] = given.data;
 
   const ctx = await openContext(realWorld(process.env));

@@ -7,8 +7,9 @@ export const shown = (page, text) =>
 
 /** `values` are by label. */
 export async function fill(page, values) {
-  for (const [name, value] of Object.entries(values))
+  for (const [name, value] of Object.entries(values)) {
     await page.getByRole('textbox', {name, exact: true}).fill(value);
+  }
 }
 
 export async function pick(page, label, name) {

@@ -124,10 +124,11 @@ describe('in Settings', () => {
   test('wrong current passwords run into the lockout', async () => {
     const user = await addUser(server, 'staff');
     const guess = {currentPassword: 'a guess', password, method: 'totp'};
-    for (let tries = 0; tries < 4; tries++)
+    for (let tries = 0; tries < 4; tries++) {
       await expect(
         user.call(passwordEndpoints.change, guess),
       ).rejects.toMatchObject({status: 422, code: 'wrong_password'});
+    }
     await expect(
       user.call(secondFactorEndpoints.enrol, guess),
     ).rejects.toMatchObject({status: 423});

@@ -29,11 +29,12 @@ describe('the last executive', () => {
   test('is neither disabled nor demoted, even with another one invited', async () => {
     const last = await addUser(server, 'executive');
     await invite(server, last, {role: 'executive'});
-    for (const remove of [disable, demote])
+    for (const remove of [disable, demote]) {
       await expect(remove(last, last)).rejects.toMatchObject({
         status: 409,
         code: 'last_executive',
       });
+    }
   });
 
   test('survives when all of them remove each other at once', async () => {

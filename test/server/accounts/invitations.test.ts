@@ -55,11 +55,12 @@ test('the link, or its code however it is typed, opens the invitation', async ()
     `<${link}>\n`,
     code,
     code.toLowerCase().replaceAll('-', ' '),
-  ])
+  ]) {
     expect(await server.call(api.open, {token})).toMatchObject({
       email,
       methods: ['totp', 'sms'],
     });
+  }
 });
 
 test('a phone is enrolled by the code that is sent to it', async () => {
@@ -105,8 +106,9 @@ test('five wrong codes end an enrolment, and it can be begun again', async () =>
       password,
       code: codeFor(server, {totpSecret: totp.key}),
     });
-  for (let tries = 0; tries < 5; tries++)
+  for (let tries = 0; tries < 5; tries++) {
     await expect(accept(wrongCode)).rejects.toMatchObject({code: 'wrong_code'});
+  }
   await expect(accept(freshCode)).rejects.toMatchObject({code: 'code_expired'});
   expect((await acceptInvitation(server, {token})).mfaEnabled).toBe(true);
 });
@@ -160,10 +162,11 @@ describe('staff', () => {
     await expect(
       invite(server, staff, {centerIds: [other.center.id]}),
     ).rejects.toMatchObject({fields: {centerIds: {code: 'unknown_record'}}});
-    for (const {id: tenantId} of [other.tenant, await addTenant(server)])
+    for (const {id: tenantId} of [other.tenant, await addTenant(server)]) {
       await expect(
         invite(server, staff, {role: 'tenant', tenantId}),
       ).rejects.toMatchObject({fields: {tenantId: {code: 'unknown_record'}}});
+    }
   });
 
   test('cannot invite a user who would see leases in other centers', async () => {
@@ -177,10 +180,11 @@ describe('staff', () => {
       {tenant: leased, center: other.center},
       {status: 'pending_signature'},
     );
-    for (const {id: tenantId} of [assigned, leased])
+    for (const {id: tenantId} of [assigned, leased]) {
       await expect(
         invite(server, staff, {role: 'tenant', tenantId}),
       ).rejects.toMatchObject({code: 'tenant_shared'});
+    }
   });
 });
 

@@ -27,10 +27,11 @@ test('staff see only the tenant users and stakeholders of their centers', async 
   const other = await addMall(server);
   expect(await listedFor(staff)).toEqual([stakeholder.id, tenantUser.id]);
   expect(await listedFor(await addUser(server, 'staff'))).toEqual([]);
-  for (const {id} of [executive, other.tenantUser, other.stakeholder])
+  for (const {id} of [executive, other.tenantUser, other.stakeholder]) {
     await expect(staff.call(api.get, {id})).rejects.toMatchObject({
       status: 404,
     });
+  }
 });
 
 test('accounts are found by name, address, role and tenant', async () => {

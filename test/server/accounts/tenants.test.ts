@@ -51,10 +51,11 @@ test('a character that a contract cannot print is refused by name', async () => 
   const {executive, tenant} = await addMall(server);
   const refused = {code: 'unsupported_character', detail: '서'};
   const details = legalDetails({legalName: 'Công ty 서울', centerIds: []});
-  for (const endpoint of [api.create, operatorEndpoints.save])
+  for (const endpoint of [api.create, operatorEndpoints.save]) {
     await expect(executive.call(endpoint, details)).rejects.toMatchObject({
       fields: {legalName: refused},
     });
+  }
   await expect(
     invite(server, executive, {
       role: 'tenant',
@@ -112,10 +113,11 @@ test('a tenant is seen by its own users and by the staff of its centers', async 
   expect(await listedFor(staff)).toEqual([id]);
   expect(await listedFor(staff, {centerId: other.center.id})).toEqual([]);
   expect(await listedFor(await addUser(server, 'staff'))).toEqual([]);
-  for (const outsider of [other.tenantUser, other.staff])
+  for (const outsider of [other.tenantUser, other.staff]) {
     await expect(outsider.call(api.get, {id})).rejects.toMatchObject({
       status: 404,
     });
+  }
 });
 
 test('a tenant that also leases elsewhere is edited only by executives', async () => {
@@ -127,10 +129,11 @@ test('a tenant that also leases elsewhere is edited only by executives', async (
   expect(await listedFor(executive, {centerId: other.center.id})).toContain(
     tenant.id,
   );
-  for (const manager of [staff, other.staff])
+  for (const manager of [staff, other.staff]) {
     await expect(manager.call(api.update, edit)).rejects.toMatchObject({
       code: 'tenant_shared',
     });
+  }
   expect(await executive.call(api.update, edit)).toMatchObject(edit);
 });
 
@@ -147,8 +150,10 @@ test('search takes words in any order, with or without diacritics', async () => 
     'BÌNH hòa',
     'đồng'.normalize('NFD'),
     '031234',
-  ])
+  ]) {
     expect(await listedFor(staff, {query})).toEqual([id]);
-  for (const query of ['%', '_', '\\', "' or true --", 'dong xu'])
+  }
+  for (const query of ['%', '_', '\\', "' or true --", 'dong xu']) {
     expect(await listedFor(staff, {query})).toEqual([]);
+  }
 });

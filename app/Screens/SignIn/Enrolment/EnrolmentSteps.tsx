@@ -45,7 +45,7 @@ export function EnrolmentSteps({
     {wrong_password: 'password'},
   );
   const [enrolment, setEnrolment] = useState<Enrolment>();
-  const method = form.watch('method');
+  const method: CodeMethod = form.watch('method');
 
   useEffect(() => {
     if (method !== 'sms') form.unregister('phone');

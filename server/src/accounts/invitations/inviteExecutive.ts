@@ -19,10 +19,11 @@ export function inviteExecutive(
 ): Promise<string> {
   return transact(ctx, async tx => {
     const character = unprintableIn(displayName);
-    if (character)
+    if (character) {
       throw new OperatorError(
         `Contracts cannot print "${character}": write the name in Latin letters.`,
       );
+    }
 
     const {id, role} = found(
       await tx.db

@@ -45,8 +45,9 @@ export function inviteAgain(
 ): Promise<Account> {
   return changeAccount(ctx, id, async (tx, user) => {
     await checkAssignment(tx, user);
-    if (user.codeMethod || user.disabledAt)
+    if (user.codeMethod || user.disabledAt) {
       throw new ApiError('account_changed');
+    }
     await countMessage(tx, 'invitation', user.email);
     await mailLink(tx, user, 'invitation');
     await audit(tx, 'account.invited_again', id);

@@ -17,11 +17,13 @@ export async function checkAssignment(
   ctx: UserContext,
   {displayName, role, tenantId, centerIds}: Assignment,
 ): Promise<Assigned> {
-  if (!invitableRoles(ctx.viewer.role).includes(role))
+  if (!invitableRoles(ctx.viewer.role).includes(role)) {
     throw new ApiError('forbidden');
+  }
   // Contracts print the names of those who sign them.
-  if (role === 'tenant' || role === 'executive')
+  if (role === 'tenant' || role === 'executive') {
     requirePrintable({displayName});
+  }
   const unassigned = {displayName, role, tenantId: null, centerIds: []};
 
   if (hasCenters(role)) {

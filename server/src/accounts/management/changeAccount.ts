@@ -38,8 +38,9 @@ export function changeAccount(
     const before = await getAccount(tx, {id});
     const hadExecutive = (await lockExecutives(tx)) > 0;
     await change(tx, await lockUser(tx, id));
-    if (hadExecutive && (await lockExecutives(tx)) === 0)
+    if (hadExecutive && (await lockExecutives(tx)) === 0) {
       throw new ApiError('last_executive');
+    }
 
     const after = await getAccount(tx, {id});
     for (const account of [before, after]) await announceAccount(tx, account);

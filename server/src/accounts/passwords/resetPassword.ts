@@ -26,9 +26,9 @@ export const resetMailJob: Job = {
       if (!user?.codeMethod) return;
 
       // One stolen mailbox must not yield both factors.
-      if (user.codeMethod === 'email')
+      if (user.codeMethod === 'email') {
         await queueDelivery(tx, {channel: 'email', ...noResetMail(user)});
-      else await mailLink(tx, user, 'reset');
+      } else await mailLink(tx, user, 'reset');
     }),
 };
 

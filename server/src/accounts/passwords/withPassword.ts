@@ -25,15 +25,17 @@ export async function withPassword<Ctx extends Context, Result>(
   const attempt = await reserveAttempt(ctx, email);
   const claimed = await findUserByEmail(ctx, email);
   const matches = await passwordMatches(password, claimed?.passwordHash);
-  if (!claimed || !matches || claimed.disabledAt)
+  if (!claimed || !matches || claimed.disabledAt) {
     throw attempt.failure(refusal);
+  }
   await attempt.refund();
 
   return transact(ctx, async tx => {
     const user = await lockUser(tx, claimed.id);
     // The account may have changed while the slow hash was computed.
-    if (user.passwordHash !== claimed.passwordHash || user.disabledAt)
+    if (user.passwordHash !== claimed.passwordHash || user.disabledAt) {
       throw new ApiError(refusal);
+    }
     return work(tx, user);
   });
 }

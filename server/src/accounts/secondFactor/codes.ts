@@ -60,8 +60,9 @@ export async function issueCode(
   const user = {...(await readUser(tx, binding.userId)), ...via};
   const method = user.codeMethod;
   if (!method) throw new ApiError('enrolment_required');
-  if (!offeredMethods(tx).includes(method))
+  if (!offeredMethods(tx).includes(method)) {
     throw new ApiError('code_method_unavailable');
+  }
 
   const code =
     method === 'totp' ? null : String(randomInt(1e6)).padStart(6, '0');

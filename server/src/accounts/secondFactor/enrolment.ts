@@ -97,8 +97,9 @@ export async function finishEnrolment<Ctx extends Context, Result>(
 
     const {outcome, lastTotpStep} = await checkProof(tx, chosen, code);
     const {codeMethod, phone, sealedTotpSecret, failures} = chosen;
-    if (outcome === 'accepted')
+    if (outcome === 'accepted') {
       return adopt(tx, {codeMethod, phone, sealedTotpSecret, lastTotpStep});
+    }
 
     if (outcome === 'wrong') {
       await tx.db
