@@ -492,9 +492,9 @@ CREATE INDEX "stores_floor_id_index" ON "stores" USING btree ("floor_id");--> st
 CREATE INDEX "stores_brand_id_index" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_external_ref_index" ON "invoices" USING btree ("external_ref") WHERE "invoices"."external_ref" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_local_id_index" ON "invoices" USING btree ("local_id") WHERE "invoices"."local_id" is not null;--> statement-breakpoint
-CREATE INDEX "invoices_by_month" ON "invoices" USING btree ("period","id");--> statement-breakpoint
-CREATE INDEX "invoices_by_month_in_center" ON "invoices" USING btree ("center_id","period","id");--> statement-breakpoint
-CREATE INDEX "invoices_by_month_of_tenant" ON "invoices" USING btree ("tenant_id","period","id");--> statement-breakpoint
+CREATE INDEX "invoices_by_month" ON "invoices" USING btree ("period","id","standing");--> statement-breakpoint
+CREATE INDEX "invoices_by_month_in_center" ON "invoices" USING btree ("center_id","period","id","standing");--> statement-breakpoint
+CREATE INDEX "invoices_by_month_of_tenant" ON "invoices" USING btree ("tenant_id","period","id","standing");--> statement-breakpoint
 CREATE INDEX "invoices_by_standing" ON "invoices" USING btree ("standing","period","id","due_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_standing_in_center" ON "invoices" USING btree ("center_id","standing","period","id","due_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_standing_of_tenant" ON "invoices" USING btree ("tenant_id","standing","period","id","due_date");--> statement-breakpoint

@@ -65,7 +65,7 @@ journey(
     const page = await openFees(
       await openPhone({as: mall.tenantUser, timezoneId: 'Asia/Seoul'}),
     );
-    await expect(card(page, number)).toContainText('Unpaid');
+    await expect(card(page, number)).toContainText('Issued');
 
     server.clock.advance(MINUTE);
     await page.reload();

@@ -35,7 +35,7 @@ export const fees = {
     'December',
   ],
   status: {
-    issued: 'Unpaid',
+    issued: 'Issued',
     partially_paid: 'Partially paid',
     overdue: 'Overdue',
     paid: 'Paid',
@@ -77,6 +77,11 @@ export const fees = {
     failed: 'The payment page did not load',
     failedHint:
       'If your bank has already charged you, do not pay again: the invoice will update by itself.',
+  },
+  lastAttempt: {
+    pending:
+      'A payment of {{amount}} is being processed. Wait for it before paying again.',
+    failed: 'The last payment, of {{amount}}, did not go through.',
   },
   issue: {
     title: 'New invoice',

@@ -8,7 +8,7 @@ export const home = {
   overdueInvoices: 'Overdue invoices',
   unsignedContracts: 'Unsigned contracts',
   awaitingYou: '{{shown}} for you to sign',
-  noneAwaitsYou: 'None for you',
+  outForSignature: 'Out for signature',
   openRequests: 'Open requests',
   notYetResolved: 'Not yet resolved',
   unreadNotices: 'Unread notices',

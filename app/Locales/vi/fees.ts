@@ -37,7 +37,7 @@ export const fees: typeof en = {
     'Tháng 12',
   ],
   status: {
-    issued: 'Chưa thanh toán',
+    issued: 'Chờ thanh toán',
     partially_paid: 'Đã trả một phần',
     overdue: 'Quá hạn',
     paid: 'Đã thanh toán',
@@ -79,6 +79,11 @@ export const fees: typeof en = {
     failed: 'Không tải được trang thanh toán',
     failedHint:
       'Nếu tài khoản đã bị trừ tiền, bạn đừng thanh toán lại: thông báo phí sẽ tự cập nhật.',
+  },
+  lastAttempt: {
+    pending:
+      'Giao dịch {{amount}} đang được xử lý. Vui lòng chờ kết quả trước khi thanh toán lại.',
+    failed: 'Giao dịch gần nhất ({{amount}}) không thành công.',
   },
   issue: {
     title: 'Lập thông báo phí',

@@ -13,6 +13,7 @@ import {usePaymentsInfiniteQuery} from '../../Services/paymentService';
 import {Breakdown} from './Breakdown';
 import {InvoicePayments} from './InvoicePayments';
 import {InvoiceSummary} from './InvoiceSummary';
+import {LastAttempt} from './LastAttempt';
 import {PayAction} from './PayAction';
 import {RecordPaymentAction} from './RecordPaymentAction';
 import {VoidAction} from './VoidAction';
@@ -24,6 +25,7 @@ export function InvoiceDetailScreen({
   const {id} = route.params;
   const query = useInvoiceQuery({id});
   const payments = usePaymentsInfiniteQuery({invoiceId: id});
+  const latest = payments.currentData?.pages[0]?.items[0];
   const manages = useMayCall(paymentEndpoints.record);
 
   function mainAction(invoice: Invoice): ReactNode {
@@ -38,6 +40,9 @@ export function InvoiceDetailScreen({
         <Page
           footer={mainAction(invoice)}
           onRefresh={() => Promise.all([query.refetch(), payments.refetch()])}>
+          {latest && isPayable(invoice.status) && (
+            <LastAttempt payment={latest} />
+          )}
           <InvoiceSummary invoice={invoice} />
           <Section title={t('fees.breakdown')}>
             <Breakdown {...invoice} />

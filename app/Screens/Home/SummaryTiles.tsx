@@ -53,7 +53,7 @@ export function SummaryTiles({summary}: Props): ReactElement {
               caption={
                 awaiting
                   ? t('home.awaitingYou', {shown: countText(awaiting)})
-                  : t('home.noneAwaitsYou')
+                  : t('home.outForSignature')
               }
               icon="file-sign"
               color="teal"

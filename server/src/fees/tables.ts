@@ -75,8 +75,8 @@ export const invoices = pgTable(
     return [
       uniqueIndex().on(table.externalRef).where(isNotNull(table.externalRef)),
       uniqueIndex().on(table.localId).where(isNotNull(table.localId)),
-      ...indexForEachScope('invoices_by_month', table, [period, id]),
-      // The due date comes last so that a page skips rows without fetching them.
+      // A column after the id lets a filter skip rows without fetching them.
+      ...indexForEachScope('invoices_by_month', table, [period, id, standing]),
       ...indexForEachScope('invoices_by_standing', table, [
         standing,
         period,
