@@ -3,10 +3,10 @@ import {systemClock} from '@sanh/common/rules/dates';
 import {act, render, screen} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createApp} from '../../App';
-import {createSignal} from '../../Services/createSignal';
 import {keystoreKey} from '../../Services/Session/UserSession';
 import {createMemoryClient} from './memoryClient';
 import {createMemoryDevice} from './memoryDevice';
+import {createPollingChannel} from './pollingChannel';
 
 const metrics = {
   frame: {x: 0, y: 0, width: 360, height: 740},
@@ -46,11 +46,7 @@ export function createPhone() {
     client,
     device,
     clock: systemClock,
-    openChannel: () => ({
-      register: () => () => {},
-      onNotification: createSignal().subscribe,
-      onStale: createSignal().subscribe,
-    }),
+    openChannel: createPollingChannel,
   };
 
   async function launch() {
