@@ -1,8 +1,6 @@
 import {z} from 'zod';
 import {invoice} from '../fees/models';
-
-/** Home stops counting here, so that it costs the same however much there is. */
-export const COUNT_LIMIT = 100;
+import {COUNT_LIMIT} from '../rules/limits';
 
 const count = z
   .int()
@@ -16,6 +14,8 @@ export const homeSummary = z.object({
   overdueInvoices: count,
   unsignedContracts: count,
   awaitingMySignature: count,
+  openRequests: count,
+  unreadNotices: count,
 });
 export type HomeSummary = z.infer<typeof homeSummary>;
 
@@ -23,6 +23,7 @@ export const figures = z.object({
   occupiedUnits: z.int().describe('Lettable units under a signed lease today.'),
   lettableUnits: z.int().describe('Units that no service uses.'),
   overdueAmount: z.int(),
+  openRequests: z.int(),
   pendingSignatures: z.int(),
 });
 export type Figures = z.infer<typeof figures>;

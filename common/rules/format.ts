@@ -1,6 +1,7 @@
 import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import type {Language} from '../accounts/models';
 import {wallClock, type IsoDate} from './dates';
+import {COUNT_LIMIT} from './limits';
 
 const marks = {
   vi: {group: '.', decimal: ','},
@@ -12,6 +13,10 @@ export function formatNumber(value: number, language: Language): string {
   const [whole = '', fraction] = String(value).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
   return fraction ? grouped + decimal + fraction : grouped;
+}
+
+export function formatCount(count: number): string {
+  return count < COUNT_LIMIT ? String(count) : `${COUNT_LIMIT - 1}+`;
 }
 
 export function formatVnd(amount: number, language: Language): string {

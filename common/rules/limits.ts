@@ -26,6 +26,9 @@ export const MAX_IMPORT_ROWS = 200_000;
 export const MAX_VND = 10 ** 13;
 export const MAX_AREA_M2 = 1_000_000;
 
+/** Tiles and badges stop counting here, so that they cost the same at any size. */
+export const COUNT_LIMIT = 100;
+
 export function inMegabytes(bytes: number): number {
   return bytes / MEGABYTE;
 }

@@ -118,7 +118,7 @@ journey(
     await expect(field('Rent')).toHaveValue('14,424,103');
     await field('Utilities').fill('850.000');
     await button(page, 'Issue invoice').click();
-    await button(page.getByRole('alertdialog'), 'Issue invoice').click();
+    await button(page.getByRole('alertdialog'), 'Issue').click();
     await expect(card(tenantPage, lease.unitCode)).toContainText(
       '18,211,713 VND',
     );

@@ -1,3 +1,4 @@
+import {formatCount} from '@sanh/common/rules/format';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {StatusChip} from '../display/StatusChip';
@@ -42,7 +43,7 @@ export function SubTabs<Value extends string>({
             </Typography>
             {count > 0 && (
               <View>
-                <StatusChip label={String(count)} tone="primary" />
+                <StatusChip label={formatCount(count)} tone="primary" />
               </View>
             )}
           </View>

@@ -97,6 +97,7 @@ export const fees = {
     question: 'Issue an invoice for {{total}}?',
     consequence:
       'The tenant will see it at once. It cannot be edited, only voided and issued again.',
+    agree: 'Issue',
     done: 'Invoice issued',
   },
   record: {

@@ -39,6 +39,7 @@ export const home = {
     unitsLet: 'Units leased: {{occupied}} of {{lettable}}',
     noUnits: 'No units to lease yet',
     overdue: 'Overdue fees',
+    openRequests: 'Open requests',
     pendingSignatures: 'Pending signatures',
     empty: 'No centers yet',
     emptyHint: 'Add a center, and its figures will appear here.',

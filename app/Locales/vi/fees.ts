@@ -95,10 +95,11 @@ export const fees: typeof en = {
       'Số tiền trọn tháng được điền theo hợp đồng. Để trống khoản không phát sinh.',
     vatRate: 'Thuế suất GTGT',
     vatHint: 'Khoản có thuế suất khác cần lập thông báo phí riêng.',
-    action: 'Phát hành',
+    action: 'Phát hành thông báo phí',
     question: 'Phát hành thông báo phí {{total}}?',
     consequence:
       'Khách thuê sẽ thấy ngay. Sau khi phát hành không thể sửa, chỉ có thể hủy và lập lại.',
+    agree: 'Phát hành',
     done: 'Đã phát hành thông báo phí',
   },
   record: {

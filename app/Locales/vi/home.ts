@@ -41,6 +41,7 @@ export const home: typeof en = {
     unitsLet: 'Đang cho thuê {{occupied}}/{{lettable}} mặt bằng',
     noUnits: 'Chưa có mặt bằng cho thuê',
     overdue: 'Nợ quá hạn',
+    openRequests: 'Yêu cầu chưa xử lý xong',
     pendingSignatures: 'Hợp đồng chờ ký',
     empty: 'Chưa có trung tâm nào',
     emptyHint: 'Hãy thêm trung tâm để xem số liệu tại đây.',

@@ -53,6 +53,10 @@ export function FiguresCard({icon, title, figures}: Props): ReactElement {
         tone={figures.overdueAmount > 0 ? 'danger' : undefined}
       />
       <FactRow
+        label={t('home.dashboard.openRequests')}
+        value={format.number(figures.openRequests)}
+      />
+      <FactRow
         label={t('home.dashboard.pendingSignatures')}
         value={format.number(figures.pendingSignatures)}
       />

@@ -75,7 +75,7 @@ export function NewInvoiceForm({lease}: Props): ReactElement {
     const agreed = await confirm({
       title: t('fees.issue.question', {total}),
       message: t('fees.issue.consequence'),
-      action: t('fees.issue.action'),
+      action: t('fees.issue.agree'),
     });
     if (!agreed) return false;
     const {id} = await issue(terms).unwrap();

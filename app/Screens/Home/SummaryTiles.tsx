@@ -63,6 +63,7 @@ export function SummaryTiles({summary}: Props): ReactElement {
               half
               order={2}
               title={t('home.openRequests')}
+              figure={countText(summary?.openRequests)}
               caption={t('home.notYetResolved')}
               icon="wrench-outline"
               color="amber"
@@ -74,6 +75,7 @@ export function SummaryTiles({summary}: Props): ReactElement {
       <HomeTile
         order={3}
         title={t('home.unreadNotices')}
+        figure={countText(summary?.unreadNotices)}
         icon="bullhorn-outline"
         color="blue"
         onPress={() => openTab('Inbox')}

@@ -1,7 +1,6 @@
-import {COUNT_LIMIT} from '@sanh/common/dashboard/models';
+import {formatCount} from '@sanh/common/rules/format';
 
 /** A dash until the count is known. */
 export function countText(count?: number): string {
-  if (count === undefined) return '–';
-  return count < COUNT_LIMIT ? String(count) : `${COUNT_LIMIT - 1}+`;
+  return count === undefined ? '–' : formatCount(count);
 }

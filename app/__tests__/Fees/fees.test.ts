@@ -1,7 +1,9 @@
 import {invoiceEndpoints, paymentEndpoints} from '@sanh/common/fees/endpoints';
 import {leaseEndpoints} from '@sanh/common/leases/endpoints';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {press, type} from '../support/gestures';
 import {anInvoice} from '../support/invoices';
+import {aLease} from '../support/leases';
 import {refusal} from '../support/memoryClient';
 import {aUser, createPhone, wait} from '../support/phone';
 
@@ -12,12 +14,6 @@ const link = {
   returnUrl: 'https://sanh.example',
   allowedOrigins: [],
 };
-
-async function press(text) {
-  fireEvent.press(screen.getAllByText(text).at(-1));
-  await wait(100);
-  await wait(100);
-}
 
 async function openFees(role) {
   const phone = createPhone();
@@ -33,7 +29,7 @@ async function openFees(role) {
   phone.client.on(paymentEndpoints.list, pageOf());
   phone.client.on(paymentEndpoints.createLink, link);
   await phone.launchAs(aUser(role));
-  await press('Fees');
+  await press(/^Fees/);
   return phone;
 }
 
@@ -46,7 +42,7 @@ test('invoices are grouped by month, and stay readable after an offline restart'
   const phone = await openFees('tenant');
   await phone.setOffline(true);
   await phone.restart();
-  await press('Fees');
+  await press(/^Fees/);
   expect(screen.getAllByText(/^TB-/)).toHaveLength(3);
   expect(
     screen.getAllByText(/^\w+ 202\d$/).map(title => title.props.children),
@@ -96,29 +92,21 @@ test('Pay says so when online payment is not set up', async () => {
 
 test('a new invoice that fails keeps what was typed, and is retried as the same invoice', async () => {
   const {client} = await openFees('staff');
-  client.on(
-    leaseEndpoints.list,
-    pageOf({
-      ...invoice,
-      unitCode: 'K-9',
-      startDate: '2026-01-01',
-      endDate: '2028-12-31',
-      monthlyRent: 10_000_000,
-      monthlyServiceCharge: 0,
-    }),
-  );
+  client.on(leaseEndpoints.list, pageOf(aLease({monthlyServiceCharge: 0})));
   client.on(invoiceEndpoints.issue, () => Promise.reject(refusal('internal')));
-  fireEvent.press(screen.getByLabelText('New invoice'));
-  await wait(100);
-  await press('Choose');
-  await press(/K-9/);
+  await press('New invoice');
+  await press('Lease');
+  await press(/L1-05/, 'radio');
 
-  fireEvent.changeText(screen.getByLabelText('Utilities'), '1.25');
+  await type('Utilities', '1.25');
   await press('Issue invoice');
   expect(screen.getByText(/^Enter a whole amount/)).toBeTruthy();
 
-  fireEvent.changeText(screen.getByLabelText('Utilities'), '1 250 000đ');
-  for (let presses = 0; presses < 4; presses++) await press('Issue invoice');
+  await type('Utilities', '1 250 000đ');
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await press('Issue invoice');
+    await press('Issue');
+  }
   const [first, second] = client.inputsOf(invoiceEndpoints.issue);
   expect(first.lines).toEqual([
     {type: 'rent', amount: 10_000_000},

@@ -18,6 +18,7 @@ import {isPendingSignature} from '../leases/conditions';
 import {occupiesOn} from '../leases/leasePeriod';
 import {leases} from '../leases/tables';
 import {today, type Context} from '../platform/context';
+import {isOpen, requests} from '../requests/tables';
 
 /** Gives one center's figure or, without a center, the sum of all. */
 type Tally = (centerId?: string) => number;
@@ -55,22 +56,25 @@ function isLettable({db}: Context, centerId: Column, unitCode: Column): SQL {
 export async function getDashboard(ctx: Context): Promise<Dashboard> {
   const day = today(ctx);
   const owed = sum(sql`${invoices.total} - ${invoices.paidAmount}`);
-  const [named, occupied, lettable, overdue, unsigned] = await Promise.all([
-    ctx.db.select({id: centers.id, name: centers.name}).from(centers),
-    tally(
-      ctx,
-      leases,
-      and(occupiesOn(day), isLettable(ctx, leases.centerId, leases.unitCode)),
-    ),
-    tally(ctx, units, isLettable(ctx, units.centerId, units.code)),
-    tally(ctx, invoices, hasStatusOn(day, 'overdue'), owed),
-    tally(ctx, leases, isPendingSignature),
-  ]);
+  const [named, occupied, lettable, overdue, open, unsigned] =
+    await Promise.all([
+      ctx.db.select({id: centers.id, name: centers.name}).from(centers),
+      tally(
+        ctx,
+        leases,
+        and(occupiesOn(day), isLettable(ctx, leases.centerId, leases.unitCode)),
+      ),
+      tally(ctx, units, isLettable(ctx, units.centerId, units.code)),
+      tally(ctx, invoices, hasStatusOn(day, 'overdue'), owed),
+      tally(ctx, requests, isOpen(requests.status)),
+      tally(ctx, leases, isPendingSignature),
+    ]);
 
   const figuresOf = (centerId?: string): Figures => ({
     occupiedUnits: occupied(centerId),
     lettableUnits: lettable(centerId),
     overdueAmount: overdue(centerId),
+    openRequests: open(centerId),
     pendingSignatures: unsigned(centerId),
   });
   return {

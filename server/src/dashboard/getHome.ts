@@ -1,23 +1,17 @@
-import {COUNT_LIMIT, type HomeSummary} from '@sanh/common/dashboard/models';
+import type {HomeSummary} from '@sanh/common/dashboard/models';
 import type {Invoice} from '@sanh/common/fees/models';
-import {and, sql, type SQL, type Table} from 'drizzle-orm';
+import {and} from 'drizzle-orm';
 import {presentInvoice, selectInvoices} from '../fees/invoices/presentInvoice';
 import {hasStatusOn} from '../fees/invoices/status';
 import {invoices, isUnpaid} from '../fees/tables';
+import {isUnreadNotice} from '../inbox/notices/readNotices';
+import {notices} from '../inbox/notices/tables';
 import {awaitsSignatureOf, isPendingSignature} from '../leases/conditions';
 import {leases} from '../leases/tables';
 import {today, type UserContext} from '../platform/context';
-import {found} from '../platform/errors';
+import {limitedCount, readFigures} from '../platform/database/counts';
 import {inScope} from '../platform/scope';
-
-function limitedCount(
-  table: Table,
-  ...conditions: [SQL, ...SQL[]]
-): SQL<number> {
-  return sql`(select count(*) from (select from ${table} where ${and(...conditions)} limit ${COUNT_LIMIT}) as counted)`.mapWith(
-    Number,
-  );
-}
+import {isOpen, requests} from '../requests/tables';
 
 async function nextFee(ctx: UserContext): Promise<Invoice | null> {
   if (ctx.viewer.role !== 'tenant') return null;
@@ -31,20 +25,24 @@ async function nextFee(ctx: UserContext): Promise<Invoice | null> {
 export async function getHome(ctx: UserContext): Promise<HomeSummary> {
   const {db, viewer} = ctx;
   const ownLeases = inScope(viewer, leases);
-  const counts = await db
-    .select({
-      overdueInvoices: limitedCount(
-        invoices,
-        inScope(viewer, invoices),
-        hasStatusOn(today(ctx), 'overdue'),
-      ),
-      unsignedContracts: limitedCount(leases, ownLeases, isPendingSignature),
-      awaitingMySignature: limitedCount(
-        leases,
-        ownLeases,
-        awaitsSignatureOf(viewer),
-      ),
-    })
-    .from(sql`(select) as one_row`);
-  return {...found(counts), nextFee: await nextFee(ctx)};
+  const counts = await readFigures(db, {
+    overdueInvoices: limitedCount(
+      invoices,
+      inScope(viewer, invoices),
+      hasStatusOn(today(ctx), 'overdue'),
+    ),
+    unsignedContracts: limitedCount(leases, ownLeases, isPendingSignature),
+    awaitingMySignature: limitedCount(
+      leases,
+      ownLeases,
+      awaitsSignatureOf(viewer),
+    ),
+    openRequests: limitedCount(
+      requests,
+      inScope(viewer, requests),
+      isOpen(requests.status),
+    ),
+    unreadNotices: limitedCount(notices, isUnreadNotice(ctx)),
+  });
+  return {...counts, nextFee: await nextFee(ctx)};
 }

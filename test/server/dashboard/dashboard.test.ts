@@ -7,6 +7,7 @@ import {ensureUnit} from '@sanh/server/directory/units';
 import {beforeEach, expect, test} from 'vitest';
 import {addInvoice, addPayment} from '../../support/fees';
 import {addLease, addMall} from '../../support/records';
+import {addRequest, handledRequest} from '../../support/requests';
 import {serverForFile} from '../../support/testServer';
 
 const server = await serverForFile();
@@ -60,6 +61,13 @@ test("a service's unit is left out, even when it is leased", async () => {
     isService: true,
   });
   expect(await figures()).toMatchObject({occupiedUnits: 1, lettableUnits: 1});
+});
+
+test('a request is open until it is resolved', async () => {
+  await addRequest(mall);
+  await handledRequest(mall, 'in_progress');
+  await handledRequest(mall, 'in_progress', 'resolved');
+  expect((await figures()).openRequests).toBe(2);
 });
 
 test('the overdue amount is what is left on overdue invoices, and the total sums the centers', async () => {

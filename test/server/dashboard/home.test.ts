@@ -1,9 +1,12 @@
 import {dashboardEndpoints} from '@sanh/common/dashboard/endpoints';
+import {noticeEndpoints} from '@sanh/common/inbox/endpoints';
 import {addDays} from '@sanh/common/rules/dates';
 import {beforeEach, expect, test} from 'vitest';
 import {addUser} from '../../support/actors';
 import {addInvoice, addPayment} from '../../support/fees';
+import {noticeFields} from '../../support/inbox';
 import {addLease, addMall} from '../../support/records';
+import {addRequest, handledRequest} from '../../support/requests';
 import {serverForFile} from '../../support/testServer';
 
 const server = await serverForFile();
@@ -43,8 +46,19 @@ test("the counts follow the viewer's scope", async () => {
   await leaseAwaiting(mall.tenantUser);
   await leaseAwaiting(mall.executive);
   await addLease(server, mall, {status: 'draft'});
+  await addRequest(mall);
+  await handledRequest(mall, 'in_progress', 'resolved');
+  await mall.executive.call(
+    noticeEndpoints.publish,
+    noticeFields({roles: ['tenant', 'staff'], centerIds: [mall.center.id]}),
+  );
 
-  const counts = {overdueInvoices: 1, unsignedContracts: 2};
+  const counts = {
+    overdueInvoices: 1,
+    unsignedContracts: 2,
+    openRequests: 1,
+    unreadNotices: 1,
+  };
   expect(await homeOf(mall.tenantUser)).toMatchObject({
     ...counts,
     awaitingMySignature: 1,

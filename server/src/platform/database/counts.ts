@@ -1,4 +1,4 @@
-import {COUNT_LIMIT} from '@sanh/common/dashboard/models';
+import {COUNT_LIMIT} from '@sanh/common/rules/limits';
 import {and, sql, type SQL, type Table} from 'drizzle-orm';
 import {found} from '../errors';
 import type {Database} from './connection';
