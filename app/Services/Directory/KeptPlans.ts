@@ -54,7 +54,12 @@ export class KeptPlans {
   private async keep(url: string, temporary: LocalFile): Promise<LocalFile> {
     const {storage, files} = this.device;
     const kept = await files.keep(temporary);
-    await storage.set(this.root + url, JSON.stringify(kept));
+    try {
+      await storage.set(this.root + url, JSON.stringify(kept));
+    } catch (error) {
+      await files.remove(kept);
+      throw error;
+    }
     await files.remove(temporary);
     return kept;
   }

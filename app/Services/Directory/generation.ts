@@ -65,6 +65,7 @@ export function* nextGeneration(
   const index = yield* buildIndexInSteps(directory);
   const stores = yield* storeParts(parts, directory.stores, base);
   const outline = outlineOf(directory);
+  yield;
 
   const manifest = {
     cursor: delta.cursor,
@@ -78,5 +79,6 @@ export function* nextGeneration(
         ? base.manifest.index
         : parts.addText(saveIndex(index)),
   };
+  yield;
   return {manifest, outline, index};
 }

@@ -2,18 +2,16 @@ import {memo, useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Action} from '../../../Components/controls/Action';
-import {Callout} from '../../../Components/feedback/Callout';
 import {Section} from '../../../Components/layout/Section';
 import {usePageMargins} from '../../../Components/layout/usePageMargins';
 import {space} from '../../../Components/theme/tokens';
-import {useObserved} from '../../../Hooks/Directory/useObserved';
 import type {Whereabouts} from '../../../Hooks/Directory/useWhereabouts';
-import {useServices} from '../../../Hooks/useServices';
 import {useAppNavigation} from '../../../Navigation/useAppNavigation';
 import type {LandingProps} from '../finder/Finder';
 import {CenterCard} from '../parts/CenterCard';
 import {LocationProblem} from '../parts/LocationProblem';
 import {Shortcuts} from './Shortcuts';
+import {UnsavedNote} from './UnsavedNote';
 
 /** The Centers tab before anything is typed. */
 export const Browse = memo(function Browse(props: LandingProps): ReactElement {
@@ -22,7 +20,6 @@ export const Browse = memo(function Browse(props: LandingProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const margins = usePageMargins();
-  const {unsaved} = useObserved(useServices().directory.status);
   const open = useCallback(
     (id: string) => navigation.navigate('CenterDetail', {id}),
     [navigation],
@@ -51,7 +48,7 @@ export const Browse = memo(function Browse(props: LandingProps): ReactElement {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          {unsaved && <Callout tone="warning" message={t('search.unsaved')} />}
+          <UnsavedNote />
           {remembered && (
             <CenterCard guide={guide} center={remembered} onPress={open} />
           )}

@@ -17,6 +17,32 @@ interface Props {
   onPress: (hit: SearchHit) => void;
 }
 
+// Of a row that stays, a keystroke redraws only the name.
+const chevron = <Glyph name="chevron-right" />;
+const Badge = memo(GlyphBadge);
+const Details = memo(function Details({
+  center,
+  facts,
+  matchedFacts,
+  status,
+}: HitDescription): ReactNode {
+  return (
+    <>
+      {!!center && (
+        <Typography variant="caption" numberOfLines={1}>
+          {center}
+        </Typography>
+      )}
+      {!!facts && (
+        <Typography variant="caption" tone="muted" numberOfLines={1}>
+          <Highlighted text={facts} spans={matchedFacts} />
+        </Typography>
+      )}
+      <StatusLine status={status} />
+    </>
+  );
+});
+
 export const ResultRow = memo(function ResultRow({
   hit,
   describe,
@@ -25,28 +51,17 @@ export const ResultRow = memo(function ResultRow({
   const raised = useRaised();
   const description = describe(hit);
   if (!description) return null;
-  const {icon, facts, matchedFacts, center, status} = description;
 
   return (
     <Tappable onPress={() => onPress(hit)} style={[raised, styles.card]}>
-      <GlyphBadge icon={icon} />
+      <Badge icon={description.icon} />
       <View style={styles.words}>
         <Typography variant="strong" numberOfLines={3}>
           <Highlighted text={hit.name} spans={highlight(hit)} />
         </Typography>
-        {!!center && (
-          <Typography variant="caption" numberOfLines={1}>
-            {center}
-          </Typography>
-        )}
-        {!!facts && (
-          <Typography variant="caption" tone="muted" numberOfLines={1}>
-            <Highlighted text={facts} spans={matchedFacts} />
-          </Typography>
-        )}
-        <StatusLine status={status} />
+        <Details {...description} />
       </View>
-      <Glyph name="chevron-right" />
+      {chevron}
     </Tappable>
   );
 });

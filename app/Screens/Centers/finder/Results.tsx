@@ -2,6 +2,7 @@ import {
   memo,
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -18,7 +19,7 @@ import type {Guide} from '../../../Services/Directory/guide';
 import {useWording} from '../parts/useWording';
 import {CategoryShelf} from './CategoryShelf';
 import {CorrectionNote} from './CorrectionNote';
-import {describeHit} from './describeHit';
+import {createDescriber} from './describeHit';
 import {LocationsSheet} from './LocationsSheet';
 import {NoResults} from './NoResults';
 import {ResultRow} from './ResultRow';
@@ -57,13 +58,14 @@ export const Results = memo(function Results({
   useEffect(() => {
     latestText.current = correction?.text ?? text;
   });
-  useEffect(
-    () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [question],
-  );
+  const hasScrolled = useRef(false);
+  useEffect(() => {
+    if (hasScrolled.current)
+      list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [question]);
 
-  const describe = useCallback(
-    (hit: SearchHit) => describeHit(hit, guide, filters, wording),
+  const describe = useMemo(
+    () => createDescriber(guide, filters, wording),
     [guide, filters, wording],
   );
   const showOnPlan = useCallback(
@@ -111,6 +113,10 @@ export const Results = memo(function Results({
         )}
         ListHeaderComponent={heading}
         initialNumToRender={screenful}
+        onScroll={({nativeEvent}) =>
+          (hasScrolled.current = nativeEvent.contentOffset.y > 0)
+        }
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         onEndReached={loadMore}
         onEndReachedThreshold={0.2}
         keyboardShouldPersistTaps="handled"

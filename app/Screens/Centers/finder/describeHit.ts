@@ -21,7 +21,7 @@ function spansOf(text: string, part?: string): Span[] {
   return part && start >= 0 ? [{start, end: start + part.length}] : [];
 }
 
-export function describeHit(
+function describeHit(
   hit: SearchHit,
   guide: Guide,
   filters: Filters,
@@ -53,4 +53,20 @@ export function describeHit(
       ? wording.status(guide.openStateOf(first))
       : wording.chain(locations.length, centerCount),
   };
+}
+
+/** Most rows outlast a keystroke, so each is described only once. */
+export function createDescriber(
+  guide: Guide,
+  filters: Filters,
+  wording: Wording,
+): (hit: SearchHit) => HitDescription | undefined {
+  const known: Record<string, HitDescription | undefined> = {};
+  return hit =>
+    (known[`${hit.row} ${hit.categoryId} ${hit.unitCode}`] ??= describeHit(
+      hit,
+      guide,
+      filters,
+      wording,
+    ));
 }
