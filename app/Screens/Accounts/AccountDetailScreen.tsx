@@ -9,7 +9,6 @@ import {Page} from '../../Components/layout/Page';
 import {Panel} from '../../Components/layout/Panel';
 import {useOperatorTime} from '../../Hooks/useOperatorTime';
 import {useMayCall, useUser} from '../../Hooks/useSession';
-import {useFailureText} from '../../Locales/useFailureText';
 import type {ScreenProps} from '../../Navigation/ScreenTable';
 import {useHeaderAction} from '../../Navigation/useHeaderAction';
 import {useAccountQuery} from '../../Services/accountService';
@@ -24,7 +23,6 @@ export function AccountDetailScreen({
 }: ScreenProps<'AccountDetail'>): ReactElement {
   const {id} = route.params;
   const {t} = useTranslation();
-  const failureText = useFailureText();
   const time = useOperatorTime();
   const query = useAccountQuery({id});
   const manages = useMayCall(accountEndpoints.update);
@@ -48,9 +46,8 @@ export function AccountDetailScreen({
             <Callout
               tone="warning"
               icon="lock-clock"
-              message={failureText({
-                code: 'account_locked',
-                lockedUntil: account.lockedUntil,
+              message={t('errors.account_locked', {
+                lockedUntil: time.at(account.lockedUntil).time,
               })}
             />
           )}

@@ -70,7 +70,7 @@ export function LegalEntityForm({
         label={t('tenants.legalName')}
         icon="domain"
         multiline
-        style={styles.twoLines}
+        style={styles.threeLines}
       />
       <TextField
         form={form}
@@ -92,7 +92,7 @@ export function LegalEntityForm({
         label={t('tenants.address')}
         icon="map-marker-outline"
         multiline
-        style={styles.twoLines}
+        style={styles.threeLines}
       />
       <TextField
         form={form}
@@ -121,5 +121,5 @@ export function LegalEntityForm({
 }
 
 const styles = StyleSheet.create({
-  twoLines: {minHeight: 72},
+  threeLines: {minHeight: 96},
 });
