@@ -19,5 +19,10 @@ module.exports = api => {
   const settings = {
     'process.env.SANH_SERVER_URL': readServerUrl(api.env('production')),
   };
-  return {presets, plugins: [['transform-define', settings]]};
+  const plugins = [
+    // zod uses `export * as`, which React Native's preset cannot compile.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-define', settings],
+  ];
+  return {presets, plugins};
 };
