@@ -12,6 +12,7 @@ import {
   type Column,
   type SQL,
 } from 'drizzle-orm';
+import type {Pool} from 'pg';
 import {cursorAt, locateCursor, type FeedPlace} from '../platform/changes';
 import type {Context} from '../platform/context';
 import {inSnapshot} from '../platform/database/transaction';
@@ -21,7 +22,7 @@ import {presentCenters} from './centers/readCenters';
 import {listingOf, selectStores} from './stores/readStores';
 import {categories, centers, stores} from './tables';
 
-const STORES_AT_A_TIME = 2_000;
+const STORES_AT_A_TIME = 500;
 
 const allButStores = directoryDelta.omit({stores: true});
 
@@ -108,15 +109,32 @@ async function* deltaAsJson(
   yield ']}';
 }
 
+const underWay = new WeakMap<Pool, Map<string, Promise<PackedJson>>>();
+
+/** After a change every phone asks the same at once, so they share one answer. */
+function packDelta(
+  ctx: Context,
+  question: string,
+  cursor?: string,
+): Promise<PackedJson> {
+  const answers =
+    underWay.get(ctx.pool) ?? new Map<string, Promise<PackedJson>>();
+  const answer =
+    answers.get(question) ??
+    inSnapshot(ctx, snapshot =>
+      PackedJson.from(deltaAsJson(snapshot, cursor)),
+    ).finally(() => answers.delete(question));
+  underWay.set(ctx.pool, answers.set(question, answer));
+  return answer;
+}
+
 export async function syncDirectory(
   ctx: Context,
   {cursor}: {cursor?: string},
 ): Promise<DirectoryDelta | PackedJson> {
   const {head, since} = await locateCursor(ctx, 'directory', cursor);
   if (since?.position !== head.position) {
-    return inSnapshot(ctx, snapshot =>
-      PackedJson.from(deltaAsJson(snapshot, cursor)),
-    );
+    return packDelta(ctx, JSON.stringify([since, head]), cursor);
   }
   return {
     cursor: cursorAt(head),

@@ -7,8 +7,10 @@ import {importEndpoints} from '@sanh/common/directory/importEndpoints';
 import {later, MINUTE} from '@sanh/common/rules/dates';
 import {importJob} from '@sanh/server/directory/import/jobs/importJob';
 import {imports} from '@sanh/server/directory/import/jobs/tables';
-import {eq} from 'drizzle-orm';
+import {transact} from '@sanh/server/platform/database/transaction';
 import {expect, test} from 'vitest';
+import {addUser} from '../../support/actors';
+import {startCluster} from '../../support/cluster';
 import {
   addCategory,
   addStore,
@@ -134,15 +136,38 @@ test('the same files imported twice at once give each record once', async () => 
   ]);
 });
 
-test('an import whose server died says that it failed, and is not run later', async () => {
-  const {id} = await checkImport(staff, sampleCsvs('HN04'));
-  const {cursor} = await sync();
-  await server.ctx.db
-    .update(imports)
-    .set({status: 'importing', aliveAt: later(server.clock.now(), -2 * MINUTE)})
-    .where(eq(imports.id, id));
+test('an import whose server is killed leaves nothing, says so, and is not run later', async () => {
+  const cluster = await startCluster();
+  const importer = await addUser(cluster, 'staff');
+  const {id} = await checkImport(importer, sampleCsvs());
 
-  expect((await staff.call(importEndpoints.get, {id})).status).toBe('failed');
-  await importJob.run(server.ctx, id);
-  expect((await sync()).cursor).toBe(cursor);
+  // Holds the import up after it has written its centers and categories.
+  await transact(cluster.ctx, async tx => {
+    await tx.db.execute('lock table stores in share mode');
+    await importer.call(importEndpoints.confirm, {id});
+    await expect
+      .poll(
+        async () =>
+          (
+            await tx.db.execute(
+              'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+            )
+          ).rowCount,
+      )
+      .toBe(1);
+    await cluster.first.signal('SIGKILL');
+  });
+  await cluster.ctx.db
+    .update(imports)
+    .set({aliveAt: later(cluster.clock.now(), -2 * MINUTE)});
+
+  const returning = cluster.through(await cluster.start(), importer);
+  expect((await returning.call(importEndpoints.get, {id})).status).toBe(
+    'failed',
+  );
+  await importJob.run(cluster.ctx, id);
+  expect(await returning.call(directoryEndpoints.sync)).toMatchObject({
+    centers: [],
+    categories: [],
+  });
 });

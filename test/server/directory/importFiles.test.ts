@@ -140,6 +140,14 @@ test.each([
     'category_cycle',
     () => 'code,parent_code,name_vi,name_en\ndining,cafe,Ẩm thực,Dining',
   ],
+  [
+    'too_many',
+    () =>
+      [
+        'code,name_vi,name_en',
+        ...Array.from({length: 3000}, (_, n) => `${n},Phở,Pho`),
+      ].join('\n'),
+  ],
   ['too_many_rows', () => header + '\nHN01,G,G-1,Phở'.repeat(200_001)],
 ])('a file is refused as %s', async (code, content) => {
   expect((await reportOn(content())).problems).toMatchObject([

@@ -3,7 +3,7 @@ import type {Tone} from '../../../Components/theme/palette';
 
 export const importTones: Record<ImportStatus, Tone> = {
   checking: 'info',
-  ready: 'warning',
+  ready: 'primary',
   refused: 'danger',
   importing: 'info',
   done: 'success',

@@ -66,6 +66,11 @@ export function StoreForm({center, store}: Props): ReactElement {
     if (removed) navigation.goBack();
   }, [removed, navigation]);
 
+  function dropPin(): void {
+    form.setValue('pinX', null);
+    form.setValue('pinY', null);
+  }
+
   async function save(values: z.output<typeof storeInput>): Promise<void> {
     await (
       store
@@ -98,6 +103,7 @@ export function StoreForm({center, store}: Props): ReactElement {
         label={t('directory.stores.floor')}
         icon="layers-outline"
         options={center.floors.map(({id, label}) => ({value: id, label}))}
+        onChange={dropPin}
       />
       <TextField
         form={form}

@@ -9,6 +9,9 @@ import type {Line} from '../reading/readLines';
 import type {Merge} from './Merge';
 import {saveRows} from './saveRows';
 
+/** Far more than any real tree, and few enough to check for cycles at once. */
+const MAX_CATEGORY_ROWS = 2_000;
+
 interface Edit {
   line: Line;
   before?: Category;
@@ -29,6 +32,10 @@ export async function mergeCategories(
   for await (const entries of batches) {
     for (const {line, value} of entries) {
       if (!isFirst(line, value.code)) continue;
+      if (edits.length === MAX_CATEGORY_ROWS) {
+        findings.refuseLine(line, 'too_many', 'code', MAX_CATEGORY_ROWS);
+        return byCode;
+      }
       const {parentCode, ...fields} = value;
       const before = byCode.get(value.code);
       const after = {

@@ -46,7 +46,14 @@ function resolve(
   floorBook: FloorBook,
   findings: Findings,
 ): Stated | null {
-  const {center, floor, categories, pinX = null, pinY = null, ...plain} = value;
+  const {
+    center,
+    floor,
+    categories,
+    isService,
+    pinX = null,
+    pinY = null,
+  } = value;
   const centerId = codes.centerIds.get(center);
   if (!centerId) {
     const code = centerId === null ? 'foreign_center' : 'unknown_center';
@@ -65,9 +72,11 @@ function resolve(
     code => codes.categories.get(code)?.id ?? [],
   );
   return {
-    ...plain,
     centerId,
     floorId,
+    unitCode: value.unitCode,
+    name: value.name,
+    ...(isService !== undefined && {isService}),
     ...(categories && {categoryIds}),
     ...(pinX !== null && {pinX, pinY}),
   };

@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import Papa from 'papaparse';
 import type {Sheet} from './openSheets';
 
-const ROWS_AT_A_TIME = 1_000;
+const ROWS_AT_A_TIME = 250;
 
 export interface Line {
   sheet: Sheet;
