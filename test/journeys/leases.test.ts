@@ -6,7 +6,7 @@ import * as api from '../support/leases';
 import {expect, journey} from '../support/journey';
 import {pagesOf} from '../support/readPdf';
 import {addLease, addMall} from '../support/records';
-import {fill} from './steps/accounts';
+import {fill, press, shown} from './steps/gestures';
 import {
   button,
   countersignLease,
@@ -21,7 +21,6 @@ import {
   readAndSign,
   renewLease,
   sendLease,
-  shown,
   signLease,
 } from './steps/leases';
 
@@ -35,7 +34,7 @@ const tracked = (page, user) =>
 
 async function choosePdf(page, label, name, buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
+  await press(page, label);
   await (await chooser).setFiles({name, buffer, mimeType: 'application/pdf'});
 }
 
@@ -73,23 +72,23 @@ journey(
 
     const tenant = await openPhone({as: mall.tenantUser});
     await openLease(tenant, unitCode);
-    await button(tenant, 'Read and sign').click();
+    await press(tenant, 'Read and sign');
     await expect(pdfPages(tenant).first()).toBeVisible();
     await expect(button(tenant, 'Continue to sign')).toBeDisabled();
     await readAndSign(tenant, signer(server, mall.tenantUser));
-    await button(tenant, 'Done').click();
+    await press(tenant, 'Done');
 
     const executive = await openPhone({as: mall.executive});
     await countersignLease(executive, unitCode, signer(server, mall.executive));
-    await button(executive, 'Next lease').click();
+    await press(executive, 'Next lease');
     await readAndSign(executive, signer(server, mall.executive));
-    await button(executive, 'Done').click();
+    await press(executive, 'Done');
     await expect(shown(executive, 'Nothing to countersign')).toBeVisible();
 
     await expect(shown(tenant, 'Active')).toBeVisible();
     await tenant.getByRole('button', {name: 'Signed copy'}).click();
     const saving = tenant.waitForEvent('download');
-    await button(tenant, 'Save or share').click();
+    await press(tenant, 'Save or share');
     const pages = await pagesOf(await readFile(await (await saving).path()));
     expect(pages.at(-1)).toMatch(/Nguyễn Thị Đặng.*Phạm Thu Hà/);
     await expect(pdfPages(tenant)).toHaveCount(pages.length);
@@ -104,7 +103,7 @@ journey(
     const {unitCode} = await api.sentLease(server, mall);
     const tenant = await openPhone({as: tenantUser});
     await openLease(tenant, unitCode);
-    await button(tenant, 'Read and sign').click();
+    await press(tenant, 'Read and sign');
     await readAndConsent(tenant, tenantUser.displayName);
     for (const answer of [
       /2 attempts left/,
@@ -114,15 +113,15 @@ journey(
       await enterSigningCode(tenant, wrongCode(server, tenantUser));
       await expect(shown(tenant, answer)).toBeVisible();
     }
-    await button(tenant, 'Go back').click();
+    await press(tenant, 'Go back');
     await expect(tracked(tenant, tenantUser)).toContainText(/Pending.*Blocked/);
     await expect(button(tenant, 'Read and sign')).toBeDisabled();
 
     const staff = await openPhone({as: mall.staff});
     await openLease(staff, unitCode);
-    await button(staff, 'Unblock the signer').click();
+    await press(staff, 'Unblock the signer');
     await fill(staff, {Reason: 'Checked by phone'});
-    await button(staff, 'Unblock').click();
+    await press(staff, 'Unblock');
     await signLease(tenant, signer(server, tenantUser));
   },
 );
@@ -192,9 +191,9 @@ journey(
     await sendLease(staff);
 
     await expect(shown(tenant, '30,000,000 VND')).toBeVisible();
-    await button(tenant, 'Read and sign').click();
+    await press(tenant, 'Read and sign');
     await expect(button(tenant, 'Continue to sign')).toBeEnabled();
-    await button(tenant, 'Annexes (1)').click();
+    await press(tenant, 'Annexes (1)');
     await tenant.getByRole('button', {name: 'Sơ đồ.pdf'}).click();
     await expect(pdfPages(tenant)).toHaveCount(2);
   },
@@ -208,25 +207,25 @@ journey(
     const today = formatDate(server.today());
     const staff = await openPhone({as: mall.staff});
     await openLease(staff, unitCode);
-    await button(staff, 'Record as signed on paper').click();
+    await press(staff, 'Record as signed on paper');
     await choosePdf(staff, 'Choose a PDF', 'Scan.pdf', await api.pdf());
     await expect(button(staff, 'Scan.pdf')).toBeEnabled();
     await fill(staff, {'Date signed': today});
-    await button(staff, 'Send for confirmation').click();
+    await press(staff, 'Send for confirmation');
 
     const executive = await openPhone({as: mall.executive});
     await openLease(executive, unitCode);
     for (const name of ['Check and confirm', 'Confirm', 'Confirm the lease']) {
-      await button(executive, name).click();
+      await press(executive, name);
     }
     await expect(shown(executive, 'The lease is confirmed')).toBeVisible();
 
-    await button(staff, 'Terminate early').click();
+    await press(staff, 'Terminate early');
     await fill(staff, {
       'Last day of the lease': today,
       Reason: 'Agreed by both',
     });
-    await button(staff, 'Terminate the lease').click();
+    await press(staff, 'Terminate the lease');
     await expect(shown(staff, `Last day: ${today}`)).toBeVisible();
     await openLeases(staff);
     await staff.getByRole('checkbox', {name: 'History'}).click();

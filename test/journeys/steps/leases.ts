@@ -1,19 +1,10 @@
 import {expect} from '../../support/journey';
-import {fill} from './accounts';
+import {fill, pick, press, shown} from './gestures';
 
 // Each step works in English, and starts on the lease's detail unless it says otherwise.
 
 export const button = (page, name) =>
   page.getByRole('button', {name, exact: true});
-
-/** Leaves out the screens beneath the open one. */
-export const shown = (page, text) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
-
-async function pick(page, label, name) {
-  await button(page, label).click();
-  await page.getByRole('radio', {name}).click();
-}
 
 async function openTab(page, name) {
   await page.reload();
@@ -40,7 +31,7 @@ export async function openLease(page, unitCode) {
 /** From any screen. `tenant` and `center` are names, and the rest are fields by label. */
 export async function draftLease(page, {tenant, center, ...fields}) {
   await openLeases(page);
-  await button(page, 'New lease').click();
+  await press(page, 'New lease');
   await pick(page, 'Tenant', tenant);
   await pick(page, 'Center', center);
   await fill(page, {
@@ -54,20 +45,20 @@ export async function draftLease(page, {tenant, center, ...fields}) {
     Clauses: 'Bên thuê kinh doanh đúng ngành hàng đã đăng ký.',
     ...fields,
   });
-  await button(page, 'Save draft').click();
+  await press(page, 'Save draft');
   await expect(button(page, 'Send for signature')).toBeVisible();
 }
 
 export async function editLease(page, fields) {
-  await button(page, 'Edit').click();
+  await press(page, 'Edit');
   await fill(page, fields);
-  await button(page, 'Save draft').click();
+  await press(page, 'Save draft');
   await expect(button(page, 'Send for signature')).toBeVisible();
 }
 
 /** A side with only one candidate needs no name. */
 export async function sendLease(page, {tenantSigner, executive} = {}) {
-  await button(page, 'Send for signature').click();
+  await press(page, 'Send for signature');
   for (const [label, name] of [
     ['Signs first, for the tenant', tenantSigner],
     ['Countersigns, for the operator', executive],
@@ -75,15 +66,15 @@ export async function sendLease(page, {tenantSigner, executive} = {}) {
     if (name) await pick(page, label, name);
     await expect(button(page, label)).not.toContainText('Choose');
   }
-  await button(page, 'Send').click();
+  await press(page, 'Send');
   await expect(shown(page, 'Signature tracker')).toBeVisible();
 }
 
 export async function declineLease(page, reason) {
-  await button(page, 'Read and sign').click();
-  await button(page, 'Decline').click();
+  await press(page, 'Read and sign');
+  await press(page, 'Decline');
   await fill(page, {Reason: reason});
-  await button(page, 'Decline to sign').click();
+  await press(page, 'Decline to sign');
   await expect(shown(page, /^Declined by/)).toBeVisible();
 }
 
@@ -97,14 +88,14 @@ export function pdfPages(page) {
 /** On the Sign screen: reads the contract, and fills in all but the code. */
 export async function readAndConsent(page, fullName) {
   await pdfPages(page).last().scrollIntoViewIfNeeded();
-  await button(page, 'Continue to sign').click();
+  await press(page, 'Continue to sign');
   await fill(page, {'Your full name': fullName});
   await page.getByRole('checkbox', {name: 'I have read'}).click();
 }
 
 export async function enterSigningCode(page, code) {
   await fill(page, {'One-time code': code});
-  await button(page, 'Sign').click();
+  await press(page, 'Sign');
 }
 
 /** On the Sign screen. `code` is called once the server has issued one. Ends on the receipt. */
@@ -115,7 +106,7 @@ export async function readAndSign(page, {fullName, code}) {
 }
 
 export async function signLease(page, signer) {
-  await button(page, 'Read and sign').click();
+  await press(page, 'Read and sign');
   await readAndSign(page, signer);
 }
 
@@ -130,6 +121,6 @@ export async function countersignLease(page, unitCode, signer) {
 /** Ends on the renewal's draft. */
 export async function renewLease(page) {
   await button(page, 'Renew').first().click();
-  await button(page, 'Draft the renewal').click();
+  await press(page, 'Draft the renewal');
   await expect(button(page, 'Send for signature')).toBeVisible();
 }
