@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {accountEndpoints} from '@sanh/common/accounts/accountEndpoints';
 import {invitationEndpoints} from '@sanh/common/accounts/enrolmentEndpoints';
 import {signInEndpoints} from '@sanh/common/accounts/signInEndpoints';
-import {vi} from 'vitest';
 import {TOTP_STEP, totpCode} from '../../dev/standIns/authenticator';
+import {waitUntil} from '../../dev/waitUntil';
 
 /** Moves the server's clock on one step, and gives a code that is not yet used. */
 export function freshCode(server, {totpSecret}) {
@@ -35,13 +35,10 @@ export async function signInAs(server, {email, password, totpSecret}) {
 
 /** Waits for the next mail or SMS to an address, and takes it out of the catcher. */
 export function takeMessage({caught}, to) {
-  return vi.waitUntil(
-    () => {
-      const at = caught.findIndex(message => message.to === to);
-      return at >= 0 && caught.splice(at, 1)[0];
-    },
-    {timeout: 15_000},
-  );
+  return waitUntil(() => {
+    const at = caught.findIndex(message => message.to === to);
+    return at >= 0 && caught.splice(at, 1)[0];
+  });
 }
 
 export const linkIn = ({text}) => /sanh:\/\/\S+/.exec(text)[0];
