@@ -19,8 +19,9 @@ interface Autolinking {
 const NOT_FOR_PHONES = /^(dev|test|server|app[\\/]__tests__)[\\/]/;
 
 function refuse(problem: string, culprits: string[]): void {
-  if (culprits.length)
+  if (culprits.length) {
     throw new Error(`${problem}:\n  ${culprits.join('\n  ')}`);
+  }
 }
 
 async function checkAutolinking(): Promise<void> {
