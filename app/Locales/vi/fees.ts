@@ -105,7 +105,7 @@ export const fees: typeof en = {
   record: {
     title: 'Ghi nhận thanh toán',
     amount: 'Số tiền đã nhận',
-    excess: 'Nhiều hơn số còn phải trả {{amount}}.',
+    excess: 'Thừa {{amount}} so với số còn phải trả.',
     reference: 'Mã giao dịch',
     referenceHint: 'Mã giao dịch của ngân hàng hoặc số phiếu thu.',
     date: 'Ngày thanh toán',

@@ -30,8 +30,9 @@ export function PayInvoiceScreen({
     return () => void dispatch(serverApi.util.invalidateTags(['invoices']));
   }, [createLink, dispatch, id]);
 
-  if (isSuccess)
+  if (isSuccess) {
     return <PaymentPage link={link} onReturn={leave} onRetry={retry} />;
+  }
   if (!isError) return <Spinner />;
   return toFailure(error).status === 409 ? (
     <EmptyState

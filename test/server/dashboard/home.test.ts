@@ -81,7 +81,8 @@ test("the counts follow the viewer's scope", async () => {
 });
 
 test('counting stops at 100', async () => {
-  for (let count = 0; count < 105; count++)
+  for (let count = 0; count < 105; count++) {
     await leaseAwaiting(mall.tenantUser);
+  }
   expect((await homeOf(mall.staff)).unsignedContracts).toBe(100);
 });

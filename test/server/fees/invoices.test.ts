@@ -113,8 +113,9 @@ test('every role reads and filters by the same statuses', async () => {
         .flat()
         .filter(id => listed.includes(id));
       expect(ours).toEqual(idsByStatus[status]);
-      for (const id of ours)
+      for (const id of ours) {
         expect((await read(actor, {id})).status).toBe(status);
+      }
     }
   }
 });

@@ -30,8 +30,9 @@ async function billedPremises(
       .from(leases)
       .where(eq(leases.id, leaseId)),
   );
-  if (!signedStatuses.includes(status))
+  if (!signedStatuses.includes(status)) {
     throw new ApiError('lease_not_billable');
+  }
   return premises;
 }
 

@@ -41,8 +41,9 @@ export async function createPaymentLink(
 
   const {PAYMENT_PAGE_URL, PAYMENT_ORIGINS, INTEGRATION_KEY, PUBLIC_URL} =
     ctx.settings;
-  if (!PAYMENT_PAGE_URL || !INTEGRATION_KEY)
+  if (!PAYMENT_PAGE_URL || !INTEGRATION_KEY) {
     throw new ApiError('payment_page_not_set_up');
+  }
 
   const parameters = {
     invoiceId: invoice.id,

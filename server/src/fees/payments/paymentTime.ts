@@ -16,7 +16,8 @@ function instantOf(ctx: Context, paidAt: string): Date {
 /** A date alone means noon in the operator's zone or, if it is today's, now. */
 export function paymentTime(ctx: Context, paidAt: string): Date {
   const instant = instantOf(ctx, paidAt);
-  if (instant > later(ctx.clock.now(), CLOCK_TOLERANCE))
+  if (instant > later(ctx.clock.now(), CLOCK_TOLERANCE)) {
     throw fieldError('paidAt', 'in_future');
+  }
   return instant;
 }

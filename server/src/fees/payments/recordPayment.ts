@@ -21,8 +21,9 @@ function contradiction(
   told: Facts,
 ): keyof Facts | undefined {
   if (known.amount !== told.amount) return 'amount';
-  if (known.status !== 'confirmed' || told.status !== 'confirmed')
+  if (known.status !== 'confirmed' || told.status !== 'confirmed') {
     return undefined;
+  }
   if (known.method !== told.method) return 'method';
   const dayOf = ({paidAt}: Facts): IsoDate =>
     wallClock(paidAt, settings.TIME_ZONE).date;
@@ -59,10 +60,12 @@ export function recordPayment(
           eq(payments.externalRef, told.externalRef),
         ),
       );
-    if (known && !movesForward(tx, known, told))
+    if (known && !movesForward(tx, known, told)) {
       return getPayment(tx, known.id);
-    if (invoice.standing === 'void' && told.status !== 'failed')
+    }
+    if (invoice.standing === 'void' && told.status !== 'failed') {
       throw new ApiError('invoice_void');
+    }
 
     const {centerId, tenantId} = invoice;
     const {id} = found(

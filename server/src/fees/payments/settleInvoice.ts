@@ -24,8 +24,9 @@ export async function settleInvoice(
       ),
   );
   const paidAmount = Number(confirmed);
-  if (paidAmount > MAX_VND)
+  if (paidAmount > MAX_VND) {
     throw fieldError('amount', 'too_large', MAX_VND - invoice.paidAmount);
+  }
 
   await tx.db
     .update(invoices)
