@@ -9,6 +9,7 @@ import {
   gt,
   inArray,
   notExists,
+  sql,
   type Column,
   type SQL,
 } from 'drizzle-orm';
@@ -16,10 +17,11 @@ import type {Pool} from 'pg';
 import {cursorAt, locateCursor, type FeedPlace} from '../platform/changes';
 import type {Context} from '../platform/context';
 import {inSnapshot} from '../platform/database/transaction';
+import {found} from '../platform/errors';
 import {PackedJson} from '../platform/packedJson';
 import {changes} from '../platform/tables';
 import {presentCenters} from './centers/readCenters';
-import {listingOf, selectStores} from './stores/readStores';
+import {listingOf, selectStores, storeIdIn} from './stores/readStores';
 import {categories, centers, stores} from './tables';
 
 const STORES_AT_A_TIME = 500;
@@ -65,22 +67,27 @@ async function* storesAsJson(
   ctx: Context,
   since: FeedPlace | null,
 ): AsyncGenerator<string> {
-  const changed = changedSince(ctx, stores.id, since);
-  let last: {id: string} | undefined;
-  do {
+  // Listed first, or each batch would go through all the changes again.
+  const {ids} = found(
+    await ctx.db
+      .select({
+        ids: sql<
+          string[]
+        >`coalesce(json_agg(${stores.id} order by ${stores.id}), '[]')`,
+      })
+      .from(stores)
+      .where(changedSince(ctx, stores.id, since)),
+  );
+  for (let at = 0; at < ids.length; at += STORES_AT_A_TIME) {
+    const batch = sql.param(ids.slice(at, at + STORES_AT_A_TIME));
     const rows = await selectStores(
       ctx,
-      and(changed, last && gt(stores.id, last.id)),
-      {
-        order: [asc(stores.id)],
-        limit: STORES_AT_A_TIME,
-      },
+      storeIdIn(sql`select unnest(${batch}::uuid[])`),
+      {order: [asc(stores.id)], limit: STORES_AT_A_TIME},
     );
-    if (last && rows.length > 0) yield ',';
     const listed = directoryDelta.shape.stores.parse(rows.map(listingOf));
-    yield JSON.stringify(listed).slice(1, -1);
-    last = rows[STORES_AT_A_TIME - 1];
-  } while (last);
+    yield (at > 0 ? ',' : '') + JSON.stringify(listed).slice(1, -1);
+  }
 }
 
 async function* deltaAsJson(

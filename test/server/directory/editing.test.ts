@@ -80,12 +80,14 @@ test('units come from stores, leases and staff, and go only when unused', async 
     fresh.staff.call(unitEndpoints.remove, {centerId, code});
   const store = await addStore(fresh, {unitCode: 'A'});
   await addLease(server, fresh, {unitCode: 'B'});
-  for (const code of ['c', 'd/1'])
+  for (const code of ['c', 'd/1']) {
     await fresh.staff.call(unitEndpoints.create, {centerId, code});
+  }
 
   await remove('D/1');
-  for (const code of ['A', 'B'])
+  for (const code of ['A', 'B']) {
     await expect(remove(code)).rejects.toMatchObject({code: 'unit_in_use'});
+  }
   expect(
     (await fresh.staff.call(unitEndpoints.list, {centerId})).items,
   ).toMatchObject([
@@ -115,12 +117,14 @@ test('a floor or category can be removed only once nothing uses it', async () =>
     [categoryEndpoints.remove, child.id, 'category_in_use'],
     [categoryEndpoints.remove, parent.id, 'category_in_use'],
   ];
-  for (const [endpoint, id, code] of removals)
+  for (const [endpoint, id, code] of removals) {
     await expect(staff.call(endpoint, {id})).rejects.toMatchObject({code});
+  }
 
   await staff.call(storeEndpoints.remove, {id: store.id});
-  for (const [endpoint, id] of removals)
+  for (const [endpoint, id] of removals) {
     await expect(staff.call(endpoint, {id})).resolves.toBeUndefined();
+  }
 });
 
 test('a center goes with its stores, unless it has a lease', async () => {

@@ -10,6 +10,7 @@ import {imports} from '@sanh/server/directory/import/jobs/tables';
 import {transact} from '@sanh/server/platform/database/transaction';
 import {expect, test} from 'vitest';
 import {addUser} from '../../support/actors';
+import {addListedBrand} from '../../support/brands';
 import {startCluster} from '../../support/cluster';
 import {
   addCategory,
@@ -87,6 +88,26 @@ test('a store keeps what the file does not state', async () => {
     `${mall.center.code} G-1 · Cà phê Lá Me → Phở Gánh`,
   ]);
   expect(report.ignored).toEqual(['a.csv › Ghi chú']);
+});
+
+test('a brand stays linked through an import, and leaves with its tenant', async () => {
+  const leased = await addMall(server);
+  const {
+    store: {id, unitCode},
+    brand,
+  } = await addListedBrand(server, leased);
+  await runImport(leased.staff, {
+    'a.csv': `center,floor,unit,name\n${leased.center.code},L1,${unitCode},Quầy 5`,
+  });
+  expect(
+    await leased.staff.call(directoryEndpoints.getStore, {id}),
+  ).toMatchObject({name: 'Lá Me', brandId: brand.id});
+
+  const vacated = await leased.staff.call(storeEndpoints.update, {
+    id,
+    tenantId: null,
+  });
+  expect([vacated.name, vacated.brandId]).toEqual(['Quầy 5', undefined]);
 });
 
 test('staff import only into their own centers, and see only their own imports', async () => {

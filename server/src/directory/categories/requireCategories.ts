@@ -11,6 +11,7 @@ export async function requireCategories(
     categories,
     isAnyOf(categories.id, categoryIds),
   );
-  if (known < categoryIds.length)
+  if (known < categoryIds.length) {
     throw fieldError('categoryIds', 'unknown_record');
+  }
 }

@@ -30,6 +30,7 @@ export async function requireRoomForFloor(
   if (others.some(other => floorKey(other.label) === floorKey(label))) {
     throw fieldError('label', 'taken');
   }
-  if (others.length >= MAX_FLOORS)
+  if (others.length >= MAX_FLOORS) {
     throw fieldError('label', 'too_many', MAX_FLOORS);
+  }
 }

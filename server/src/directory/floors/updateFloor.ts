@@ -26,8 +26,9 @@ export function updateFloor(
     if (label) await requireRoomForFloor(tx, after);
 
     await tx.db.update(floors).set(after).where(eq(floors.id, id));
-    if (after.planFileId !== before.planFileId)
+    if (after.planFileId !== before.planFileId) {
       await discardPlans(tx, [before]);
+    }
     await audit(tx, 'floor.updated', id, {label: after.label});
     await touchCenters(tx, [after.centerId]);
     return presentFloor(after);

@@ -37,8 +37,9 @@ export class Findings {
   }
 
   ignore(place: string): void {
-    if (this.report.ignored.length < MOST_PROBLEMS)
+    if (this.report.ignored.length < MOST_PROBLEMS) {
       this.report.ignored.push(quoted(place));
+    }
   }
 
   refuse({file, column, detail, ...problem}: ImportProblem): void {

@@ -10,8 +10,9 @@ export function describeProblems({
     const place = [file, row && `row ${row}`, column && `column ${column}`];
     return `${place.filter(Boolean).join(', ')}: ${importProblemText(problem, 'en')}`;
   });
-  if (problemCount > lines.length)
+  if (problemCount > lines.length) {
     lines.push(`…and ${problemCount - lines.length} more.`);
+  }
   return [...lines, 'Nothing was imported.'].join('\n');
 }
 

@@ -21,8 +21,9 @@ export async function filesAt(path: string): Promise<ImportFile[]> {
     const names = (await readdir(path).catch(unreadable)).filter(name =>
       TABLE_FILE.test(name),
     );
-    if (names.length === 0)
+    if (names.length === 0) {
       throw new OperatorError(`${path} holds no .csv or .xlsx file.`);
+    }
     return (
       await Promise.all(names.map(name => filesAt(join(path, name))))
     ).flat();

@@ -1,7 +1,7 @@
 import type {Page, PageRequest} from '@sanh/common/api/paging';
 import type {BrandCopy} from '@sanh/common/brands/endpoints';
 import type {Store} from '@sanh/common/directory/models';
-import {and, eq, getTableColumns, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
 import {brands} from '../../brands/tables';
 import type {Context, UserContext} from '../../platform/context';
 import {mapPage, readPage} from '../../platform/database/paging';
@@ -10,6 +10,11 @@ import {canSee} from '../../platform/scope';
 import {stores} from '../tables';
 
 type BrandedStore = typeof stores.$inferSelect & {brand: BrandCopy | null};
+
+/** For a batch of a few hundred, which as a plain list makes PostgreSQL scan the table. */
+export function storeIdIn(query: SQL): SQL {
+  return sql`${stores.id} = any(array(${query}))`;
+}
 
 export function selectStores(
   {db}: Context,

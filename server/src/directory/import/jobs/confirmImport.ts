@@ -27,8 +27,9 @@ export function confirmImport(
     if (rowCount) await enqueue(tx, importJob, id);
 
     const confirmed = await getImport(tx, {id});
-    if (!['importing', 'done'].includes(confirmed.status))
+    if (!['importing', 'done'].includes(confirmed.status)) {
       throw new ApiError('import_not_ready');
+    }
     return confirmed;
   });
 }

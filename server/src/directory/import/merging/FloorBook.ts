@@ -11,8 +11,9 @@ export class FloorBook {
   private readonly unsaved: FloorRow[] = [];
 
   constructor(stored: FloorRow[]) {
-    for (const {id, centerId, label} of stored)
+    for (const {id, centerId, label} of stored) {
       this.idsIn(centerId).set(floorKey(label), id);
+    }
   }
 
   /** Null when the center has no room for another floor. */

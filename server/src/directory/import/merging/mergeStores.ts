@@ -6,6 +6,7 @@ import {newId} from '../../../platform/database/columns';
 import type {Transaction} from '../../../platform/database/transaction';
 import {touchCenters} from '../../centers/touchCenters';
 import {publish} from '../../publish';
+import {storeIdIn} from '../../stores/readStores';
 import {floors, stores, units} from '../../tables';
 import type {Findings} from '../Findings';
 import type {Entries, Entry} from '../reading/checkLines';
@@ -60,13 +61,16 @@ function resolve(
     return findings.refuseLine(line, code, 'center', center);
   }
   const unknown = categories?.find(code => !codes.categories.has(code));
-  if (unknown)
+  if (unknown) {
     return findings.refuseLine(line, 'unknown_category', 'categories', unknown);
-  if ((pinX === null) !== (pinY === null))
+  }
+  if ((pinX === null) !== (pinY === null)) {
     return findings.refuseLine(line, 'half_pin');
+  }
   const floorId = floorBook.idOf(centerId, floor);
-  if (!floorId)
+  if (!floorId) {
     return findings.refuseLine(line, 'too_many', 'floor', MAX_FLOORS);
+  }
 
   const categoryIds = [...new Set(categories)].flatMap(
     code => codes.categories.get(code)?.id ?? [],
@@ -92,7 +96,10 @@ async function storesAt(
     .select()
     .from(stores)
     .where(
-      sql`${[stores.centerId, stores.unitCode]} in (select * from unnest(${centerIds}::uuid[], ${unitCodes}::text[]))`,
+      storeIdIn(sql`
+        select (select id from ${stores} where center_id = center and unit_code = unit)
+        from unnest(${centerIds}::uuid[], ${unitCodes}::text[]) as place (center, unit)
+      `),
     );
   return new Map(rows.map(row => [keyOf(row), row]));
 }

@@ -1,5 +1,6 @@
 import {getTableColumns, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
+import type {PgTable} from 'drizzle-orm/pg-core';
 import type {Transaction} from '../../../platform/database/transaction';
 import type {categories, centers, floors, stores, units} from '../../tables';
 
@@ -20,7 +21,7 @@ export async function saveRows<Into extends Table>(
   rows: Into['$inferSelect'][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns<Table>(table));
+  const columns = Object.entries(getTableColumns<PgTable>(table));
   const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
   const given = columns.map(
     ([key, column]) =>

@@ -30,8 +30,9 @@ function cellsByField(
   for (const [index, field] of fields.entries()) {
     if (!field) continue;
     const cell = line.cells[index] ?? '';
-    if (DATE_CELL.test(cell))
+    if (DATE_CELL.test(cell)) {
       return findings.refuseLine(line, 'date_cell', field);
+    }
     cells[field] = cell;
   }
   return cells;
