@@ -15,8 +15,9 @@ function useMinute(): WallClock {
   useEffect(() => {
     const timer = setInterval(() => {
       const next = now();
-      if (next.time !== minute.time || next.date !== minute.date)
+      if (next.time !== minute.time || next.date !== minute.date) {
         setMinute(next);
+      }
     }, CLOCK_CHECK_INTERVAL);
     return () => clearInterval(timer);
   }, [now, minute]);

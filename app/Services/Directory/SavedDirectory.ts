@@ -113,8 +113,9 @@ export class SavedDirectory {
       this.current.set(undefined);
     }
     const base = await this.withStores({manifest, outline});
-    if (base)
+    if (base) {
       await this.advance({...NO_CHANGES, cursor: manifest.cursor}, base);
+    }
   }
 
   private async catchUp(fetchDelta: FetchDelta): Promise<void> {

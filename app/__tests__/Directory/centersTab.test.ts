@@ -177,6 +177,23 @@ test('a center shows its special hours, and only its own managers may edit it', 
   expect(screen.getByLabelText('Edit center')).toBeOnTheScreen();
 });
 
+test('a store shows its brand’s logo, description and hours', async () => {
+  const branded = aStore('Lá Me', hanoi, 'L1-01', {
+    ...inCafe,
+    logoUrl: '/logo',
+    description: 'Cà phê rang mộc',
+    hours: everyDay('06:30', '21:00'),
+  });
+  await openCenters([hanoi, dining, cafe, branded]);
+  type('la me');
+  await press(/Lá Me/);
+  await press('View details');
+
+  expect(screen.getByRole('img', {name: 'Logo'})).toBeOnTheScreen();
+  expect(screen.getByText('Cà phê rang mộc')).toBeOnTheScreen();
+  expect(screen.getByText('Open · until 21:00')).toBeOnTheScreen();
+});
+
 test('a locked phone without a network still finds a store and opens it', async () => {
   const {phone} = await openCenters();
   await phone.setOffline(true);

@@ -60,8 +60,9 @@ export const Results = memo(function Results({
   });
   const hasScrolled = useRef(false);
   useEffect(() => {
-    if (hasScrolled.current)
+    if (hasScrolled.current) {
       list.current?.scrollToOffset({offset: 0, animated: false});
+    }
   }, [question]);
 
   const describe = useMemo(
@@ -99,8 +100,9 @@ export const Results = memo(function Results({
       correction && <CorrectionNote text={correction.text} />
     );
 
-  if (hits.length === 0)
+  if (hits.length === 0) {
     return <NoResults guide={guide} filters={filters} text={text} />;
+  }
   return (
     <>
       <FlatList

@@ -30,8 +30,9 @@ export function usePagedSearch(
   );
 
   function loadMore(): void {
-    if (result.hits.length === limit)
+    if (result.hits.length === limit) {
       setScrolled({question, limit: limit + Math.min(limit, MORE_ROWS)});
+    }
   }
   return {...result, question, screenful, loadMore};
 }

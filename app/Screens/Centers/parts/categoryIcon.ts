@@ -31,6 +31,7 @@ const ICONS: [RegExp, GlyphName][] = [
   [/fashion|cloth/, 'hanger'],
   [/beauty|cosmetic|health/, 'spa-outline'],
   [/tech|electronic|phone|computer/, 'cellphone'],
+  [/\bpets?\b/, 'paw'],
   [/book/, 'book-open-variant-outline'],
   [/\bhome\b|furniture/, 'sofa-outline'],
   [/kids|\btoy|child/, 'teddy-bear'],
