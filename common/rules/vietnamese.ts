@@ -16,7 +16,7 @@ export const TONES =
   Accent.grave | Accent.hook | Accent.tilde | Accent.acute | Accent.dot;
 
 /** A character taken apart: `Ở` is `o` with a horn and a hook. */
-export interface Letter {
+interface Letter {
   /** Empty for a combining mark. */
   base: string;
   accents: number;

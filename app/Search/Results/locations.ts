@@ -108,7 +108,8 @@ export function locationsOf(
       found.push(at);
     }
   }
-  const byProfile = (a: number, b: number): number =>
+  // Stores that share a unit must not come in the order that they were synced.
+  const byContent = (a: number, b: number): number =>
     compareVietnamese(
       JSON.stringify(describeLocation(index, row, a)),
       JSON.stringify(describeLocation(index, row, b)),
@@ -118,7 +119,7 @@ export function locationsOf(
       (a, b) =>
         floors.at(a) - floors.at(b) ||
         units.at(a) - units.at(b) ||
-        byProfile(a, b),
+        byContent(a, b),
     )
     .map(location => describeLocation(index, row, location));
 }
