@@ -1,4 +1,4 @@
-import {arrayContains, eq, or, sql} from 'drizzle-orm';
+import {arrayContains, eq, sql} from 'drizzle-orm';
 import {brands} from '../../brands/tables';
 import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
