@@ -6,6 +6,7 @@ import type {Context, UserContext} from '../platform/context';
 import type {Transaction} from '../platform/database/transaction';
 import {found} from '../platform/errors';
 import {users, type UserRow} from './tables';
+import {centersOfTenant} from './tenantCenters';
 
 export function presentUser(row: UserRow): User {
   return {
@@ -45,21 +46,32 @@ export async function lockUser(
   );
 }
 
+/** A user as they see themselves: a tenant's user has the tenant's centers. */
+export async function presentProfile(
+  ctx: Context,
+  row: UserRow,
+): Promise<User> {
+  const centerIds = row.tenantId
+    ? await centersOfTenant(ctx, row.tenantId)
+    : row.centerIds;
+  return {...presentUser(row), centerIds};
+}
+
 export async function getProfile(ctx: UserContext): Promise<User> {
-  return presentUser(await readUser(ctx, ctx.viewer.id));
+  return presentProfile(ctx, await readUser(ctx, ctx.viewer.id));
 }
 
 export async function setPreferences(
-  {db, viewer}: UserContext,
+  ctx: UserContext,
   {
-    language = viewer.language,
+    language = ctx.viewer.language,
     mutedTopics,
   }: CheckedInputOf<typeof sessionEndpoints.setPreferences>,
 ): Promise<User> {
-  const rows = await db
+  const rows = await ctx.db
     .update(users)
     .set({language, mutedTopics})
-    .where(eq(users.id, viewer.id))
+    .where(eq(users.id, ctx.viewer.id))
     .returning();
-  return presentUser(found(rows));
+  return presentProfile(ctx, found(rows));
 }

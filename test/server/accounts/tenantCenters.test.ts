@@ -1,5 +1,5 @@
+import {sessionEndpoints} from '@sanh/common/accounts/sessionEndpoints';
 import {addDays} from '@sanh/common/rules/dates';
-import {centersOfTenant} from '@sanh/server/accounts/tenantCenters';
 import {expect, test} from 'vitest';
 import {addCenter, addLease, addMall} from '../../support/records';
 import {serverForFile} from '../../support/testServer';
@@ -7,7 +7,7 @@ import {serverForFile} from '../../support/testServer';
 const server = await serverForFile();
 
 test("a tenant's centers are its assigned ones and those of its current leases", async () => {
-  const {tenant, center: assigned} = await addMall(server);
+  const {tenant, tenantUser, center: assigned} = await addMall(server);
   const leaseElsewhere = async fields =>
     addLease(server, {tenant, center: await addCenter(server)}, fields);
   const current = await leaseElsewhere();
@@ -18,6 +18,6 @@ test("a tenant's centers are its assigned ones and those of its current leases",
   });
   await addLease(server, await addMall(server));
 
-  const centerIds = await centersOfTenant(server.ctx, tenant.id);
+  const {centerIds} = await tenantUser.call(sessionEndpoints.me);
   expect(centerIds.sort()).toEqual([assigned.id, current.centerId].sort());
 });

@@ -7,7 +7,7 @@ import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
 import {changeCredentials} from '../credentials';
 import {withCurrentPassword} from '../passwords/withPassword';
-import {presentUser} from '../profile';
+import {presentProfile} from '../profile';
 import {offeredMethods} from './codes';
 import {beginEnrolment, finishEnrolment} from './enrolment';
 
@@ -36,6 +36,6 @@ export function confirmNewFactor(
     await audit(tx, 'account.second_factor_changed', userId, {
       method: factor.codeMethod,
     });
-    return presentUser(user);
+    return presentProfile(tx, user);
   });
 }

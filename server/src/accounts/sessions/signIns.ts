@@ -6,7 +6,7 @@ import {and, eq, lt, lte, or} from 'drizzle-orm';
 import type {Context, UserContext} from '../../platform/context';
 import {ApiError} from '../../platform/errors';
 import {randomToken, sha256} from '../../platform/vault';
-import {presentUser} from '../profile';
+import {presentProfile} from '../profile';
 import {users, type UserRow} from '../tables';
 import {signIns} from './tables';
 import {idleCutoff, stillSignedIn} from './viewers';
@@ -45,7 +45,11 @@ export async function startSignIn(
   await ctx.db
     .insert(signIns)
     .values({id, userId: user.id, lastActiveAt: ctx.clock.now(), ...stored});
-  return {...tokens, user: presentUser(user), timeZone: ctx.settings.TIME_ZONE};
+  return {
+    ...tokens,
+    user: await presentProfile(ctx, user),
+    timeZone: ctx.settings.TIME_ZONE,
+  };
 }
 
 export async function refreshSignIn(
