@@ -12,7 +12,7 @@ import {requestSigningCode} from '@sanh/server/leases/signing/requestSigningCode
 import {sendLease} from '@sanh/server/leases/signing/sendLease';
 import {signLease} from '@sanh/server/leases/signing/signLease';
 import {idOfFile} from '@sanh/common/files/endpoints';
-import {today} from '@sanh/server/platform/context';
+import {today, type UserContext} from '@sanh/server/platform/context';
 import {found} from '@sanh/server/platform/errors';
 import {saveFile} from '@sanh/server/platform/files/fileStore';
 import {demoCode} from './accounts';
@@ -44,21 +44,22 @@ async function signNext(stage: Stage, lease: Lease): Promise<Lease> {
   return getLease(signer, {id});
 }
 
-async function recordOnPaper(
-  stage: Stage,
-  cast: Cast,
-  draft: Lease,
-): Promise<Lease> {
-  const staff = await stage.as(cast.staff);
-  const bytes = await new Sheets(draft.number)
+export function paperScan(text: string): Promise<Uint8Array> {
+  return new Sheets('Bản quét')
     .heading({
       vi: 'BẢN QUÉT HỢP ĐỒNG KÝ GIẤY',
       en: 'SCAN OF A LEASE SIGNED ON PAPER',
     })
-    .text(
-      `${draft.tenantName}\n${draft.unitCode}, ${draft.centerName}\n\n${draft.clauses}`,
-    )
+    .text(text)
     .finish();
+}
+
+export async function recordOnPaper(
+  staff: UserContext,
+  executive: UserContext,
+  draft: Lease,
+  bytes: Uint8Array,
+): Promise<Lease> {
   const scan = await saveFile(staff, {
     kind: 'pdf',
     name: 'Bản quét hợp đồng.pdf',
@@ -70,7 +71,7 @@ async function recordOnPaper(
     scanUrl: scan.url,
     signedOn: today(staff),
   });
-  return confirmPaperLease(await stage.as(cast.executive), recorded);
+  return confirmPaperLease(executive, recorded);
 }
 
 /** Takes a draft that was made `age` days ago as far as its fate. */
@@ -82,15 +83,23 @@ export async function playOut(
   age: number,
 ): Promise<Lease> {
   if (fate === 'drafted') return draft;
-  if (fate === 'onPaper') return recordOnPaper(stage, cast, draft);
 
   const staff = await stage.as(cast.staff);
+  const executive = await stage.as(cast.executive);
+  if (fate === 'onPaper') {
+    const {tenantName, unitCode, centerName, clauses} = draft;
+    const scan = await paperScan(
+      `${tenantName}\n${unitCode}, ${centerName}\n\n${clauses}`,
+    );
+    return recordOnPaper(staff, executive, draft, scan);
+  }
+
   const tenant = await stage.as(cast.tenant);
   stage.daysAgo(age - 0.02);
   const sent = await sendLease(staff, {
     ...draft,
     tenantSignerId: tenant.viewer.id,
-    executiveSignerId: (await stage.as(cast.executive)).viewer.id,
+    executiveSignerId: executive.viewer.id,
   });
   if (fate === 'sent') return sent;
 

@@ -52,7 +52,7 @@ async function freeUnit(
   return store?.unitCode;
 }
 
-function pricesOf(
+export function pricesOf(
   serial: number,
 ): Pick<
   LeaseTerms,

@@ -6,6 +6,7 @@ import {seedBrands} from './brands';
 import {seedDirectory} from './directory';
 import {seedFees} from './fees';
 import {seedLeases} from './leases';
+import {seedNeighbours} from './neighbours';
 import {readOldNotifications, seedNotices} from './notices';
 import {createStage} from './stage';
 
@@ -27,6 +28,7 @@ export async function loadDemo(
     await seedFees(stage);
     await seedBrands(stage);
     await seedNotices(stage);
+    if (!directoryFolder) await seedNeighbours(stage);
 
     await readOldNotifications(stage);
     await forgetDemoCodes(stage);
