@@ -10,6 +10,8 @@ CREATE INDEX tenants_search ON tenants USING gin (search_text gin_trgm_ops);
 
 CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
 
+CREATE INDEX leases_search ON leases USING gin (unit_code gin_trgm_ops);
+
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- A lease that was terminated before its start holds no days.
@@ -30,7 +32,5 @@ CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON lease_document
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON signatures EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON signing_rounds EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON leases EXECUTE FUNCTION refuse_change();
-
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON invoices EXECUTE FUNCTION refuse_change();
-
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON payments EXECUTE FUNCTION refuse_change();

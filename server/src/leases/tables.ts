@@ -43,8 +43,8 @@ export const leases = pgTable(
     terminatedOn: date(),
     terminationReason: text(),
     areaHundredths: integer().notNull(),
-    baseRentPerM2: vnd().notNull(),
-    serviceChargePerM2: vnd().notNull(),
+    baseRentPerM2: vnd('base_rent_per_m2').notNull(),
+    serviceChargePerM2: vnd('service_charge_per_m2').notNull(),
     depositVnd: vnd().notNull(),
     clauses: text().notNull(),
     /** The operator's own PDF, to be sent in place of a generated one. */

@@ -9,20 +9,20 @@ import {
 } from '@sanh/common/requests/models';
 import {REOPEN_WINDOW} from '@sanh/common/requests/status';
 import {later} from '@sanh/common/rules/dates';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {tenants, users} from '../accounts/tables';
 import {centers} from '../directory/tables';
 import type {Context, UserContext} from '../platform/context';
+import {firstInScope} from '../platform/database/firstInScope';
 import {narrow, only, readPage, type Window} from '../platform/database/paging';
 import {found} from '../platform/errors';
 import type {FileGuard} from '../platform/files/downloadFile';
-import {inScope} from '../platform/scope';
 import {auditLog} from '../platform/tables';
 import {isOpen, requests} from './tables';
 
 async function selectRequests(
   {db, viewer}: UserContext,
-  {after, order, limit}: Window,
+  window: Window,
 ): Promise<RequestSummary[]> {
   const rows = await db
     .select({
@@ -35,9 +35,9 @@ async function selectRequests(
     .innerJoin(tenants, eq(tenants.id, requests.tenantId))
     .innerJoin(centers, eq(centers.id, requests.centerId))
     .leftJoin(users, eq(users.id, requests.assigneeId))
-    .where(and(inScope(viewer, requests), after))
-    .orderBy(...order)
-    .limit(limit);
+    .where(firstInScope(viewer, requests, window))
+    .orderBy(...window.order)
+    .limit(window.limit);
   return rows.map(({request, ...names}) => ({
     ...request,
     ...names,

@@ -1,9 +1,9 @@
 import type {Page, PageRequest} from '@sanh/common/api/paging';
 import type {Payment} from '@sanh/common/fees/models';
-import {sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
-import {mapPage, readPage} from '../../platform/database/paging';
-import {firstInScope} from '../firstInScope';
+import {firstInScope} from '../../platform/database/firstInScope';
+import {mapPage, narrow, readPage} from '../../platform/database/paging';
 import {payments} from '../tables';
 import {presentPayment, selectPayments} from './presentPayment';
 
@@ -11,17 +11,14 @@ export async function listPayments(
   {db, viewer}: UserContext,
   {invoiceId, ...request}: PageRequest & {invoiceId?: string},
 ): Promise<Page<Payment>> {
+  const ofInvoice = invoiceId ? eq(payments.invoiceId, invoiceId) : undefined;
   const page = await readPage(request, {
     by: [payments.paidAt, payments.id],
-    select({after, order, limit}) {
-      const where = invoiceId
-        ? sql`${after} and ${payments.invoiceId} = ${invoiceId}`
-        : after;
-      return selectPayments(db)
-        .where(firstInScope(viewer, payments, {where, order, limit}))
-        .orderBy(...order)
-        .limit(limit);
-    },
+    select: window =>
+      selectPayments(db)
+        .where(firstInScope(viewer, payments, narrow(window, ofInvoice)))
+        .orderBy(...window.order)
+        .limit(window.limit),
     keyOf: row => [row.paidAt, row.id],
   });
   return mapPage(page, presentPayment);

@@ -3,12 +3,26 @@ import type {Page} from '@sanh/common/api/paging';
 import type {leaseEndpoints, LeaseView} from '@sanh/common/leases/endpoints';
 import type {LeaseSummary} from '@sanh/common/leases/models';
 import {historyStatuses, openStatuses} from '@sanh/common/leases/status';
-import {and, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  like,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
-import {hasWords} from '../../accounts/textSearch';
+import {containing, hasWords} from '../../accounts/textSearch';
 import {centers} from '../../directory/tables';
 import {today, type UserContext} from '../../platform/context';
-import {mapPage, readPage} from '../../platform/database/paging';
+import {
+  mapPage,
+  narrow,
+  readPage,
+  type Window,
+} from '../../platform/database/paging';
 import {awaitsSignatureOf, isVisibleTo} from '../conditions';
 import {isCurrent, isSigned} from '../leasePeriod';
 import {leases} from '../tables';
@@ -22,17 +36,32 @@ const views: Record<LeaseView, (ctx: UserContext) => SQL> = {
   awaiting_me: ctx => awaitsSignatureOf(ctx.viewer),
 };
 
-function matches({db}: UserContext, query: string): SQL | undefined {
+/** Each way to match is a query of its own, so that each is read by its best index. */
+function firstMatches(
+  {db}: UserContext,
+  query: string,
+  {after, order, limit}: Window,
+): SQL {
   const serial = /^(\d{1,9})(\/|$)/.exec(query)?.[1];
   const namedTenants = db
     .select({id: tenants.id})
     .from(tenants)
     .where(hasWords(tenants.searchText, query));
-  return or(
-    inArray(leases.tenantId, namedTenants),
-    sql`strpos(${leases.unitCode}, ${query.toUpperCase()}) > 0`,
-    serial ? eq(leases.serial, Number(serial)) : undefined,
+  const first = (match?: SQL): SQLWrapper =>
+    db
+      .select({id: leases.id})
+      .from(leases)
+      .where(and(after, match))
+      .orderBy(...order)
+      .limit(limit);
+  const byTenant = first(inArray(leases.tenantId, namedTenants));
+  const byCode = first(
+    or(
+      like(leases.unitCode, containing(query.toUpperCase())),
+      serial ? eq(leases.serial, Number(serial)) : undefined,
+    ),
   );
+  return sql`${leases.id} = any(array(${byTenant} union all ${byCode}))`;
 }
 
 export async function listLeases(
@@ -52,19 +81,20 @@ export async function listLeases(
     view && views[view](ctx),
     centerId ? eq(leases.centerId, centerId) : undefined,
     tenantId ? eq(leases.tenantId, tenantId) : undefined,
-    query ? matches(ctx, query) : undefined,
   );
   const page = await readPage(request, {
     by: [leases.createdAt, leases.id],
-    select: ({after, order, limit}) =>
-      ctx.db
+    select(anyLeases) {
+      const window = narrow(anyLeases, wanted);
+      return ctx.db
         .select(summaryColumns)
         .from(leases)
         .innerJoin(tenants, eq(tenants.id, leases.tenantId))
         .innerJoin(centers, eq(centers.id, leases.centerId))
-        .where(and(wanted, after))
-        .orderBy(...order)
-        .limit(limit),
+        .where(query ? firstMatches(ctx, query, window) : window.after)
+        .orderBy(...window.order)
+        .limit(window.limit);
+    },
     keyOf: row => [row.createdAt, row.id],
   });
   return mapPage(page, row => presentSummary(ctx, row));

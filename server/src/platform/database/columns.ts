@@ -14,7 +14,7 @@ export const idList = () => uuid().array().notNull().default([]);
 /** Has no default, because time comes from the context's clock. */
 export const instant = () => timestamp({withTimezone: true, precision: 3});
 
-export const vnd = () => bigint({mode: 'number'});
+export const vnd = (name = '') => bigint(name, {mode: 'number'});
 
 export const bytes = customType<{data: Buffer}>({dataType: () => 'bytea'});
 
