@@ -93,7 +93,13 @@ const forbid = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', 'app/android/', 'app/ios/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.vite/',
+    'app/android/',
+    'app/ios/',
+    'test-results/',
+  ]),
   js.configs.recommended,
   ts.configs.recommended,
   {
