@@ -29,6 +29,7 @@ export const importProblemCode = z.enum([
   'unknown_category',
   'category_cycle',
   'half_pin',
+  'unprintable',
 ]);
 export type ImportProblemCode = z.infer<typeof importProblemCode>;
 
@@ -142,6 +143,10 @@ const wording: Record<ImportProblemCode, Bilingual> = {
   category_cycle: {
     en: 'This would put the category under itself.',
     vi: 'Ngành hàng không thể nằm dưới chính nó.',
+  },
+  unprintable: {
+    en: 'Contracts cannot print “{detail}”. Write it in Latin letters.',
+    vi: 'Hợp đồng không in được ký tự “{detail}”. Hãy viết bằng chữ Latinh.',
   },
   half_pin: {
     en: 'A pin needs both its X and its Y, or neither.',

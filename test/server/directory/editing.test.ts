@@ -141,3 +141,14 @@ test('a center goes with its stores, unless it has a lease', async () => {
   const {removedIds} = await staff.call(directoryEndpoints.sync, {cursor});
   expect(removedIds.sort()).toEqual([unlet.center.id, store.id].sort());
 });
+
+test("a center's name must be one that a contract can print", async () => {
+  await expect(
+    staff.call(centerEndpoints.update, {
+      id: mall.center.id,
+      name: '롯데 Plaza',
+    }),
+  ).rejects.toMatchObject({
+    fields: {name: {code: 'unsupported_character', detail: '롯'}},
+  });
+});

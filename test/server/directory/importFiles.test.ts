@@ -154,3 +154,12 @@ test.each([
     {file: 'bảng.csv', code},
   ]);
 });
+
+test('a character that a contract cannot print is named, with its cell', async () => {
+  const {problems} = await reportOn(
+    'code,name,address,lat,lng\nK1,Plaza,서울,21,105\n',
+  );
+  expect(problems).toMatchObject([
+    {row: 2, column: 'address', code: 'unprintable', detail: '서'},
+  ]);
+});

@@ -4,6 +4,7 @@ import type {Center} from '@sanh/common/directory/models';
 import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
 import {newId} from '../../platform/database/columns';
+import {requirePrintable} from '../../platform/printable';
 import {editDirectory} from '../editDirectory';
 import {publish} from '../publish';
 import {asTaken} from '../refusals';
@@ -16,6 +17,7 @@ export function createCenter(
   input: CheckedInputOf<typeof centerEndpoints.create>,
 ): Promise<Center> {
   return editDirectory(ctx, async tx => {
+    requirePrintable({name: input.name, address: input.address});
     const id = newId();
     await tx.db
       .insert(centers)

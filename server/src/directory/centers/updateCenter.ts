@@ -4,6 +4,7 @@ import type {Center} from '@sanh/common/directory/models';
 import {eq} from 'drizzle-orm';
 import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
+import {requirePrintable} from '../../platform/printable';
 import {editDirectory} from '../editDirectory';
 import {publish} from '../publish';
 import {asTaken} from '../refusals';
@@ -17,6 +18,7 @@ export function updateCenter(
 ): Promise<Center> {
   return editDirectory(ctx, async tx => {
     await requireOwnCenter(tx, id);
+    requirePrintable({name: fields.name, address: fields.address});
     await tx.db
       .update(centers)
       .set({...fields, updatedAt: tx.clock.now()})

@@ -1,4 +1,5 @@
 import {newId} from '../../../platform/database/columns';
+import {unprintableIn} from '../../../platform/printable';
 import {canSee} from '../../../platform/scope';
 import {adoptCenters} from '../../centers/adoptCenters';
 import {publish} from '../../publish';
@@ -33,6 +34,16 @@ export async function mergeCenters(
       if (!isFirst(line, value.code)) continue;
       if (ids.get(value.code) === null) {
         findings.refuseLine(line, 'foreign_center', 'code', value.code);
+        continue;
+      }
+      const unprintable = unprintableIn(value.name + value.address);
+      if (unprintable) {
+        findings.refuseLine(
+          line,
+          'unprintable',
+          value.name.includes(unprintable) ? 'name' : 'address',
+          unprintable,
+        );
         continue;
       }
       const before = stored.get(value.code);
