@@ -20,14 +20,15 @@ export interface Job {
 /** Brings stored state in line with the date; safe to run late, twice or at once. */
 export type DailyStep = (ctx: Context) => Promise<void>;
 
-/** Call it in the transaction that writes the record. */
+/** Call it in the transaction that writes the record. Bulk work waits for all other. */
 export async function enqueue(
   {db}: Context,
   {name}: Job,
   recordId: string,
+  {bulk = false} = {},
 ): Promise<void> {
   await db.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(recordId)}::json, job_key => ${`${name}:${recordId}`})`,
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(recordId)}::json, job_key => ${`${name}:${recordId}`}, priority => ${bulk ? 1 : 0})`,
   );
 }
 

@@ -17,8 +17,9 @@ const other = await addMall(server);
 /** Events arrive in order, so once this one has, nothing earlier is on its way. */
 async function settle(...listeners) {
   await announce(server.ctx, 'directory', 'everyone');
-  for (const {topics} of listeners)
+  for (const {topics} of listeners) {
     await expect.poll(topics).toContain('directory');
+  }
 }
 
 test.each([

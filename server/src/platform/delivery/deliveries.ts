@@ -39,8 +39,9 @@ export const deliveryJob: Job = {
       .from(deliveries)
       .where(eq(deliveries.id, id));
     if (!delivery?.content) return;
-    if (delivery.expiresAt <= ctx.clock.now())
+    if (delivery.expiresAt <= ctx.clock.now()) {
       return setStatus(ctx, id, 'failed');
+    }
 
     const content = ctx.vault.open(delivery.content, labelOf(id)).toString();
     try {
@@ -54,20 +55,22 @@ export const deliveryJob: Job = {
 };
 
 /**
- * Sends after commit, retrying until `expiresAt`. The id that it returns lets
- * the app show whether the message really went out.
+ * Sends after commit, with retries. A message with a deadline, such as a code,
+ * goes ahead of the rest. The id that it returns lets the app show whether the
+ * message really went out.
  */
 export async function queueDelivery(
   tx: Transaction,
   message: Outgoing,
-  expiresAt: Date = later(tx.clock.now(), 7 * DAY),
+  deadline?: Date,
 ): Promise<string> {
   const id = randomUUID();
+  const expiresAt = deadline ?? later(tx.clock.now(), 7 * DAY);
   const content = tx.vault.seal(JSON.stringify(message), labelOf(id));
   await tx.db
     .insert(deliveries)
     .values({id, content, queuedAt: tx.clock.now(), expiresAt});
-  await enqueue(tx, deliveryJob, id);
+  await enqueue(tx, deliveryJob, id, {bulk: !deadline});
   return id;
 }
 
@@ -94,7 +97,7 @@ export async function resumeStalledDeliveries(ctx: Context): Promise<void> {
         lt(deliveries.queuedAt, later(ctx.clock.now(), -10 * MINUTE)),
       ),
     );
-  for (const {id} of stalled) await enqueue(ctx, deliveryJob, id);
+  for (const {id} of stalled) await enqueue(ctx, deliveryJob, id, {bulk: true});
 }
 
 export async function forgetOldDeliveries({db, clock}: Context): Promise<void> {

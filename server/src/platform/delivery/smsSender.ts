@@ -24,8 +24,9 @@ export function createGatewaySender(url: string, token?: string): SmsSender {
         signal: AbortSignal.timeout(10 * SECOND),
       });
       await response.body?.cancel();
-      if (!response.ok)
+      if (!response.ok) {
         throw new Error(`The SMS gateway answered ${response.status}`);
+      }
     },
   };
 }
