@@ -1,5 +1,4 @@
 import {randomBytes} from 'node:crypto';
-import {userInfo} from 'node:os';
 import {connect} from '@sanh/server/platform/database/connection';
 import {createLog} from '@sanh/server/platform/log';
 import {readSettings, storageSettings} from '@sanh/server/platform/settings';
@@ -7,10 +6,8 @@ import {escapeIdentifier, type Pool} from 'pg';
 
 /** `DATABASE_URL`, or else `sanh_dev` on the local server. */
 export function devDatabaseUrl(): string {
-  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   return readSettings(storageSettings.pick({DATABASE_URL: true}), {
-    DATABASE_URL:
-      process.env.DATABASE_URL || `postgres://${user}@127.0.0.1/sanh_dev`,
+    DATABASE_URL: process.env.DATABASE_URL || 'postgres://127.0.0.1/sanh_dev',
   }).DATABASE_URL;
 }
 

@@ -1,7 +1,8 @@
+import {userInfo} from 'node:os';
 import {SECOND} from '@sanh/common/rules/dates';
 import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
-import {Pool, type PoolClient} from 'pg';
+import {defaults, Pool, type PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import {OperatorError} from '../errors';
 
@@ -12,6 +13,8 @@ export function databaseOn(client: Pool | PoolClient): Database {
 }
 
 export async function connect(url: string, log: Logger): Promise<Pool> {
+  // As psql does; the driver looks only at $USER, which services often lack.
+  if (!new URL(url).username) defaults.user ??= userInfo().username;
   const pool = new Pool({
     connectionString: url,
     application_name: 'sanh',
