@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** Spread into the input of a list endpoint. */
 export const pageInput = {

@@ -53,8 +53,9 @@ export const journey = test.extend({
       page.on('pageerror', error => complaints.push(error.stack));
       page.on('console', message => {
         const serious = ['warning', 'error'].includes(message.type());
-        if (serious && !NETWORK_NOISE.test(message.text()))
+        if (serious && !NETWORK_NOISE.test(message.text())) {
           complaints.push(message.text());
+        }
       });
       await (as
         ? openSignedIn(page, preview.url, await as.session(), language)
@@ -65,10 +66,11 @@ export const journey = test.extend({
     const failed = task.result?.state === 'fail';
     if (failed) printErrors(server.logLines);
     for (const [index, page] of pages.entries()) {
-      if (failed)
+      if (failed) {
         await page.screenshot({
           path: `test-results/${task.name.replace(/\W+/g, '-')}-${index + 1}.png`,
         });
+      }
       await page.close();
     }
     await preview.stop();

@@ -19,8 +19,9 @@ async function sendForReview(
   const brand = await brandChanged(tx, id, 'proposed');
   const {name, logoUrl, tenantName, revision} = brand;
   await requireCategories(tx, brand.categoryIds);
-  if (logoUrl)
+  if (logoUrl) {
     await attachFile(tx, logoUrl, 'photo', {ownerType: 'brand', ownerId: id});
+  }
 
   for (const staffOfCenter of await centersOfTenant(tx, brand.tenantId)) {
     await notify(

@@ -14,8 +14,9 @@ export function runFileCommand(
 ): Promise<void> {
   return runCommand(async () => {
     const [file, ...extra] = process.argv.slice(2);
-    if (!file || extra.length > 0)
+    if (!file || extra.length > 0) {
       throw new OperatorError(`Usage: npm run ${name} -- FILE`);
+    }
     await work(readSettings(storageSettings, process.env), file);
     console.log(`The ${name} is complete: ${path.resolve(file)}`);
   });

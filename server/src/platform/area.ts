@@ -57,8 +57,9 @@ export function routes<Table extends Record<string, Endpoint>>(
       endpoint,
       async answer(ctx, input, receive) {
         const checked = checkInput(endpoint.input, input);
-        if (!checked.ok)
+        if (!checked.ok) {
           throw new ApiError('invalid_input', {fields: checked.problems});
+        }
         const output = await useCase(ctx, checked.value, receive);
         if (output instanceof PackedJson) return output;
         // Parsing drops whatever the schema does not name, so no column can leak.

@@ -59,8 +59,9 @@ export function createVault({
     open(sealed, label) {
       const keyId = sealed.toString('hex', 0, KEY_ID_END);
       const key = keys.get(keyId);
-      if (!key)
+      if (!key) {
         throw new UnknownKeyError(`No encryption key has the id ${keyId}`);
+      }
       const decipher = createDecipheriv(
         CIPHER,
         key,

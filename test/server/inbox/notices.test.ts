@@ -46,8 +46,9 @@ test.each([
   'a notice to %s is listed for, and announced to, just them',
   async (_, audience, expected) => {
     const phones = {};
-    for (const [name, reader] of Object.entries(readers))
+    for (const [name, reader] of Object.entries(readers)) {
       phones[name] = await listenAs(server, reader);
+    }
     const {id} = await here.executive.call(api.publish, noticeFields(audience));
     await announce(server.ctx, 'directory', 'everyone');
 

@@ -28,8 +28,9 @@ export function enrolBrands(
       .orderBy(brands.id)
       .for('no key update');
     const approvedIds = approved.map(brand => brand.id);
-    if (!brandIds.every(brandId => approvedIds.includes(brandId)))
+    if (!brandIds.every(brandId => approvedIds.includes(brandId))) {
       throw fieldError('brandIds', 'unknown_record');
+    }
 
     await tx.db
       .delete(promotionBrands)

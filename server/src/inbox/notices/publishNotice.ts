@@ -17,8 +17,9 @@ export function publishNotice(
     if (audience.centerIds.length === 0 && tx.viewer.role !== 'executive') {
       throw fieldError('audience.centerIds', 'required');
     }
-    for (const centerId of audience.centerIds)
+    for (const centerId of audience.centerIds) {
       await requireOwnCenter(tx, centerId);
+    }
 
     const {id} = found(
       await tx.db

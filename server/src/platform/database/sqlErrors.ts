@@ -24,8 +24,9 @@ const LOST_MESSAGES =
 export function isConnectionLoss(error: unknown): boolean {
   const cause = driverError(error);
   if (cause instanceof DatabaseError) return LOST_STATES.test(cause.code ?? '');
-  if (cause instanceof AggregateError)
+  if (cause instanceof AggregateError) {
     return cause.errors.some(isConnectionLoss);
+  }
   return cause instanceof Error && LOST_MESSAGES.test(cause.message);
 }
 

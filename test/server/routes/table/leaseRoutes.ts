@@ -30,8 +30,9 @@ function on(prepare, fields = nothing) {
 
 async function awaitingCaller(server, scene) {
   const lease = await sentLease(server, scene);
-  if (scene.caller.role === 'executive')
+  if (scene.caller.role === 'executive') {
     await sign(server, scene.tenantUser, lease);
+  }
   return scene.ask(scene.staff, 'GET /leases/:id', {id: lease.id});
 }
 

@@ -44,12 +44,13 @@ export function usualCaller(route) {
 export function send(caller, route, {sender = caller, file, ...input}) {
   const {method} = endpoints[route];
   const {path, body} = wireRequest(endpoints[route], input);
-  if (!file)
+  if (!file) {
     return sender.send(path, {
       method,
       body,
       headers: {'content-type': 'application/json'},
     });
+  }
   const form = new FormData();
   form.append('file', new Blob([file]), 'upload');
   return sender.send(path, {method, body: form});
