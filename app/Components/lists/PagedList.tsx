@@ -24,6 +24,35 @@ interface Props<Item> {
   header?: ReactNode;
 }
 
+export function itemsOf<Item>({
+  currentData,
+}: Pick<PagedQuery<Item>, 'currentData'>): Item[] {
+  return currentData?.pages.flatMap(page => page.items) ?? [];
+}
+
+export function loadMore(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching && !query.error) {
+    query.fetchNextPage();
+  }
+}
+
+/** The end of a list whose next page is loading, or has failed to. */
+export function MoreFooter({query}: Pick<Props<unknown>, 'query'>): ReactNode {
+  const {t} = useTranslation();
+  const failureText = useFailureText();
+  if (!query.hasNextPage) return null;
+  if (query.isFetching) return <Spinner size="small" />;
+  return (
+    !!query.error && (
+      <Callout
+        tone="warning"
+        message={failureText(query.error)}
+        action={{label: t('general.retry'), onPress: query.fetchNextPage}}
+      />
+    )
+  );
+}
+
 /** A whole screen's body. For a pinned button, put it in `<Page scroll={false}>`. */
 export function PagedList<Item extends {id: string}>({
   query,
@@ -31,31 +60,8 @@ export function PagedList<Item extends {id: string}>({
   empty,
   header,
 }: Props<Item>): ReactElement {
-  const {t} = useTranslation();
-  const failureText = useFailureText();
-  const {currentData, error, isFetching, hasNextPage} = query;
-  const items = useMemo(
-    () => currentData?.pages.flatMap(page => page.items) ?? [],
-    [currentData],
-  );
-
-  function loadMore(): void {
-    if (hasNextPage && !isFetching && !error) query.fetchNextPage();
-  }
-
-  function footer(): ReactElement | undefined {
-    if (query.isFetchingNextPage || (hasNextPage && isFetching)) {
-      return <Spinner size="small" />;
-    }
-    if (!hasNextPage || !error) return undefined;
-    return (
-      <Callout
-        tone="warning"
-        message={failureText(error)}
-        action={{label: t('general.retry'), onPress: query.fetchNextPage}}
-      />
-    );
-  }
+  const {currentData} = query;
+  const items = useMemo(() => itemsOf({currentData}), [currentData]);
 
   return (
     <CardList
@@ -64,9 +70,9 @@ export function PagedList<Item extends {id: string}>({
       renderItem={renderItem}
       header={header}
       empty={<Loaded query={query}>{() => empty}</Loaded>}
-      footer={footer()}
+      footer={query.hasNextPage ? <MoreFooter query={query} /> : undefined}
       onRefresh={query.refetch}
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(query)}
     />
   );
 }
