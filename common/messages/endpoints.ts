@@ -45,7 +45,11 @@ export const threadEndpoints = defineEndpoints({
     path: '/threads',
     summary: 'List direct threads, the latest first',
     access: leaseParties,
-    input: z.object(pageInput),
+    input: z.object({
+      ...pageInput,
+      centerId: field.id.optional(),
+      tenantId: field.id.optional(),
+    }),
     output: pageOf(thread),
   },
   get: {

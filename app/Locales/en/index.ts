@@ -9,6 +9,7 @@ import {home} from './home';
 import {inbox} from './inbox';
 import {leases} from './leases';
 import {messages} from './messages';
+import {outbox} from './outbox';
 import {photos} from './photos';
 import {problems} from './problems';
 import {requests} from './requests';
@@ -29,6 +30,7 @@ export const en = {
   inbox,
   leases,
   messages,
+  outbox,
   photos,
   problems,
   requests,

@@ -2,6 +2,10 @@ export const messages = {
   title: 'Messages',
   new: 'New message',
   message: 'Message',
+  edit: 'Edit message',
+  whichCenter: 'Choose a center',
+  whichTenant: 'Choose a tenant',
+  noCenter: 'Your account is not linked to a center yet.',
   placeholder: 'Write a message',
   management: 'Management office',
   today: 'Today',
@@ -10,6 +14,6 @@ export const messages = {
     title: 'No messages yet',
     tenantHint: 'Write to your center’s management office here.',
     staffHint: 'Tenants’ messages appear here. You can also write first.',
-    threadHint: 'Ask a question or add a detail below.',
+    threadHint: 'Write the first one below.',
   },
 };

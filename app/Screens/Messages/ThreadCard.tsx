@@ -1,24 +1,33 @@
-import type {Thread} from '@sanh/common/messages/endpoints';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Typography} from '../../Components/display/Typography';
 import {ListCard} from '../../Components/lists/ListCard';
-import {useUser} from '../../Hooks/useSession';
-import {useAppNavigation} from '../../Navigation/useAppNavigation';
+import {useRecentTime} from '../../Hooks/useRecentTime';
+import {UnsentChip} from '../Shared/UnsentChip';
+import type {ThreadRow} from './threadRows';
+import {useOtherSide} from './useOtherSide';
 
 interface Props {
-  thread: Thread;
+  row: ThreadRow;
+  onPress: () => void;
 }
 
-export function ThreadCard({thread}: Props): ReactElement {
+export function ThreadCard({row, onPress}: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const isTenant = useUser().role === 'tenant';
+  const {brief} = useRecentTime();
+  const {name, detail, icon} = useOtherSide(row.address.parties);
   return (
     <ListCard
-      title={isTenant ? thread.centerName : thread.tenantName}
-      lines={[thread.lastBody || t('photos.photo')]}
-      unread={thread.unread}
-      onPress={() => navigation.navigate('Thread', {id: thread.id})}
-    />
+      title={name}
+      lines={[detail]}
+      icon={icon}
+      trailing={brief(row.lastMessageAt)}
+      unread={row.unread}
+      onPress={onPress}>
+      <Typography tone={row.unread ? 'default' : 'muted'} numberOfLines={2}>
+        {row.lastBody || t('photos.photo')}
+      </Typography>
+      {row.unsent && <UnsentChip failed={row.unsent === 'failed'} />}
+    </ListCard>
   );
 }

@@ -1,12 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../Components/controls/ActionButton';
 import {EmptyState} from '../../Components/feedback/EmptyState';
-import {PagedList} from '../../Components/lists/PagedList';
+import {itemsOf, PagedList} from '../../Components/lists/PagedList';
+import {useOutgoing} from '../../Hooks/useOutbox';
 import {useUser} from '../../Hooks/useSession';
 import {useAppNavigation} from '../../Navigation/useAppNavigation';
 import {useThreadsInfiniteQuery} from '../../Services/messageService';
+import {threadKey, type DirectAddress} from '../../Services/Outbox/entry';
+import {NewMessage} from './NewMessage';
 import {ThreadCard} from './ThreadCard';
+import {threadRows} from './threadRows';
 
 interface Props {
   /** Scrolls with the rows. */
@@ -19,23 +22,29 @@ export function ThreadList({header}: Props): ReactElement {
   const navigation = useAppNavigation();
   const isTenant = useUser().role === 'tenant';
   const query = useThreadsInfiniteQuery({});
+  const rows = threadRows(itemsOf(query), useOutgoing('message'));
+  const currentData =
+    query.currentData || rows.length > 0
+      ? {pages: [{items: rows, nextCursor: null}]}
+      : undefined;
+
+  function open(address: DirectAddress): void {
+    const begun = rows.find(({id}) => id === threadKey(address));
+    navigation.navigate('Thread', {address: begun?.address ?? address});
+  }
 
   return (
     <PagedList
-      query={query}
+      query={{...query, currentData}}
       header={
         <>
           {header}
-          <ActionButton
-            compact
-            variant="secondary"
-            icon="message-plus-outline"
-            label={t('messages.new')}
-            onPress={() => navigation.navigate('NewMessage')}
-          />
+          <NewMessage onChosen={parties => open({threadId: null, parties})} />
         </>
       }
-      renderItem={thread => <ThreadCard thread={thread} />}
+      renderItem={row => (
+        <ThreadCard row={row} onPress={() => open(row.address)} />
+      )}
       empty={
         <EmptyState
           icon="message-text-outline"

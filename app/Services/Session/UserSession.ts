@@ -7,6 +7,7 @@ import {
 import {MINUTE} from '@sanh/common/rules/dates';
 import type {UserClient} from '../../Models/ApiClient';
 import type {World} from '../../Models/World';
+import {Outbox} from '../Outbox/Outbox';
 import {openPrivateStore, type PrivateStore} from './privateStore';
 import {openSavedAnswers, type SavedAnswers} from './savedAnswers';
 import {createUserClient} from './userClient';
@@ -37,6 +38,7 @@ export async function readSavedSignIn(
 /** One user's sign-in on this phone, and all that only it may open. */
 export class UserSession {
   readonly client: UserClient;
+  readonly outbox: Outbox;
   private over = false;
   private reportedTouchAt = 0;
 
@@ -53,6 +55,7 @@ export class UserSession {
       await openSavedAnswers(store),
       onEnd,
     );
+    await session.outbox.load();
     await session.save({});
     return session;
   }
@@ -64,6 +67,7 @@ export class UserSession {
     readonly answers: SavedAnswers,
     private readonly onEnd: (reason: EndReason) => void,
   ) {
+    this.outbox = new Outbox(world, store);
     this.client = createUserClient(world.client, {
       current: () => (this.over ? null : this.signIn.tokens),
       replace: tokens => this.save({tokens}),

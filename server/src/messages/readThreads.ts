@@ -1,5 +1,6 @@
-import type {Page, PageRequest} from '@sanh/common/api/paging';
-import type {Thread} from '@sanh/common/messages/endpoints';
+import type {CheckedInputOf} from '@sanh/common/api/endpoint';
+import type {Page} from '@sanh/common/api/paging';
+import type {Thread, threadEndpoints} from '@sanh/common/messages/endpoints';
 import {excerpt} from '@sanh/common/rules/text';
 import {and, eq, exists, gt, ne, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
@@ -74,12 +75,16 @@ async function selectThreads(
 
 export function listThreads(
   ctx: UserContext,
-  page: PageRequest,
+  {centerId, tenantId, ...page}: CheckedInputOf<typeof threadEndpoints.list>,
 ): Promise<Page<Thread>> {
+  const filters = [
+    sql`${threads.direct}`,
+    centerId ? eq(threads.centerId, centerId) : undefined,
+    tenantId ? eq(threads.tenantId, tenantId) : undefined,
+  ];
   return readPage(page, {
     by: [threads.lastMessageAt, threads.id],
-    select: window =>
-      selectThreads(ctx, narrow(window, sql`${threads.direct}`)),
+    select: window => selectThreads(ctx, narrow(window, ...filters)),
     keyOf: thread => [thread.lastMessageAt, thread.id],
   });
 }

@@ -86,3 +86,21 @@ test("a request's thread is not a direct one, and may reuse the request's localI
     link: {type: 'request', id},
   });
 });
+
+test('the thread between a tenant and a center is found by the two', async () => {
+  const [mall, other] = [await addMall(server), await addMall(server)];
+  const {threadId} = await addDirectMessage(mall);
+  await addDirectMessage(other);
+  const between = async (center, tenant) =>
+    (
+      await mall.executive.call(api.list, {
+        centerId: center.id,
+        tenantId: tenant.id,
+      })
+    ).items;
+
+  expect(await between(mall.center, mall.tenant)).toMatchObject([
+    {id: threadId},
+  ]);
+  expect(await between(mall.center, other.tenant)).toEqual([]);
+});
