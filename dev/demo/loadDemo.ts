@@ -8,6 +8,8 @@ import {seedFees} from './fees';
 import {seedLeases} from './leases';
 import {seedNeighbours} from './neighbours';
 import {readOldNotifications, seedNotices} from './notices';
+import {seedMessages} from './messages';
+import {seedRequests} from './requests';
 import {createStage} from './stage';
 
 /**
@@ -26,6 +28,8 @@ export async function loadDemo(
     await seedAccounts(stage);
     await seedLeases(stage);
     await seedFees(stage);
+    await seedRequests(stage);
+    await seedMessages(stage);
     await seedBrands(stage);
     await seedNotices(stage);
     if (!directoryFolder) await seedNeighbours(stage);

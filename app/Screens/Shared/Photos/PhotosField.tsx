@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -30,13 +30,18 @@ export const pickedPhotos = z.array(z.custom<LocalFile>()).default([]);
 export function PhotosField<Values extends FieldValues>(
   props: Props<Values>,
 ): ReactElement {
+  const {form, name, limit} = props;
   const {t} = useTranslation();
   const {wash} = usePalette().tones.primary;
   const {value, onChange, frame} = useField(props);
   const photos = pickedPhotos.parse(value);
-  const room = props.limit - photos.length;
+  const room = limit - photos.length;
   const picker = usePhotoPicker(room, more => onChange([...photos, ...more]));
   useTemporaryPhotos(photos);
+
+  useEffect(() => {
+    if (picker.problem) form.shown.get(name)?.reveal();
+  }, [form, name, picker.problem]);
 
   return (
     <FieldFrame {...frame}>
