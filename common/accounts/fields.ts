@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import * as field from '../api/fields';
 import {asProblem} from '../api/problems';
 import {textLimits} from '../rules/limits';
@@ -6,7 +5,7 @@ import {textLimits} from '../rules/limits';
 export const MIN_PASSWORD_LENGTH = 10;
 
 /** Composed, since keyboards differ in how they type `ệ`; never trimmed. */
-export const password = z.string().normalize('NFC').min(1).max(200);
+export const password = field.composable.normalize('NFC').min(1).max(200);
 
 export const newPassword = password.refine(
   value => Array.from(value).length >= MIN_PASSWORD_LENGTH,

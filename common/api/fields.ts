@@ -9,10 +9,20 @@ import {asProblem} from './problems';
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff]/u;
 
+/** Unicode's own limit for text that is safe to normalize. */
+const TOO_MANY_MARKS = /\p{M}{31}/u;
+
+/** Composing a pile of accents takes quadratic time: minutes, for a megabyte. */
+export const composable = z
+  .string()
+  .refine(value => !TOO_MANY_MARKS.test(value), {
+    ...asProblem('invalid'),
+    abort: true,
+  });
+
 /** Stored composed and trimmed. A `min` of 0 lets it be empty. */
 export function text(max: number, min = 1): z.ZodString {
-  return z
-    .string()
+  return composable
     .overwrite(cleanText)
     .refine(value => min === 0 || value !== '', asProblem('required'))
     .refine(

@@ -1,3 +1,4 @@
+import {password} from '@sanh/common/accounts/fields';
 import * as field from '@sanh/common/api/fields';
 import {checkInput} from '@sanh/common/api/problems';
 import {DEFAULT_TIME_ZONE, wallClock} from '@sanh/common/rules/dates';
@@ -76,3 +77,15 @@ describe('fields', () => {
     expect(checkInput(schema, input)).toMatchObject({problems: {'': {code}}});
   });
 });
+
+test.each([
+  ['a name', field.name],
+  ['an address', field.email],
+  ['a password', password],
+])(
+  'a megabyte of accents in %s is refused before it is composed',
+  (_, schema) => {
+    const pile = `a${'\u0301\u0323'.repeat(250_000)}`;
+    expect(checkInput(schema, pile).problems).toEqual({'': {code: 'invalid'}});
+  },
+);

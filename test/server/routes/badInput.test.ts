@@ -22,6 +22,7 @@ const malformed = [
   {a: {b: ['\0']}},
   ['\0'],
   `${'\u0001'.repeat(2000)}x`,
+  `a${'\u0301\u0323'.repeat(16)}`,
 ];
 
 /** Some fields take some of these. */
