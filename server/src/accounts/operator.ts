@@ -6,8 +6,8 @@ import {audit} from '../platform/audit';
 import type {Context, UserContext} from '../platform/context';
 import {transact} from '../platform/database/transaction';
 import {found} from '../platform/errors';
+import {announceAcross} from '../platform/liveEvents';
 import {requirePrintable} from '../platform/printable';
-import {announceToManagement} from './announcements';
 import {operator} from './tables';
 
 export async function getOperator({db}: Context): Promise<OperatorDetails> {
@@ -24,7 +24,7 @@ export function saveOperator(
     await tx.db.insert(operator).values(details).onConflictDoNothing();
     const saved = found(await tx.db.update(operator).set(details).returning());
     await audit(tx, 'operator.updated', saved.id, details);
-    await announceToManagement(tx, 'tenants', []);
+    await announceAcross(tx, 'tenants', []);
     return {operator: saved};
   });
 }

@@ -4,7 +4,7 @@ import {audit} from '../platform/audit';
 import type {UserContext} from '../platform/context';
 import type {Transaction} from '../platform/database/transaction';
 import {ApiError} from '../platform/errors';
-import {announce} from '../platform/liveEvents';
+import {announceAcross} from '../platform/liveEvents';
 import type {AuditDetails} from '../platform/tables';
 import {getBrand} from './readBrands';
 
@@ -32,8 +32,11 @@ export async function brandChanged(
   const brand = await getBrand(tx, {id});
   const {tenantId, revision} = brand;
   await audit(tx, `brand.${event}`, id, {revision, ...details});
-  for (const centerId of await centersOfTenant(tx, tenantId)) {
-    await announce(tx, 'brands', {centerId, tenantId});
-  }
+  await announceAcross(
+    tx,
+    'brands',
+    await centersOfTenant(tx, tenantId),
+    tenantId,
+  );
   return brand;
 }

@@ -8,7 +8,7 @@ import type {UserContext} from '../platform/context';
 import type {Transaction} from '../platform/database/transaction';
 import {found} from '../platform/errors';
 import {attachFile} from '../platform/files/fileStore';
-import {ownTenantId} from '../platform/scope';
+import {NO_CENTER, ownTenantId} from '../platform/scope';
 import {brandChanged, requireRevision, type Revision} from './changeBrand';
 import {brands} from './tables';
 
@@ -17,33 +17,30 @@ async function sendForReview(
   id: string,
 ): Promise<Brand> {
   const brand = await brandChanged(tx, id, 'proposed');
-  const {name, logoUrl, tenantName, revision} = brand;
+  const {name, logoUrl, tenantName} = brand;
   await requireCategories(tx, brand.categoryIds);
   if (logoUrl) {
     await attachFile(tx, logoUrl, 'photo', {ownerType: 'brand', ownerId: id});
   }
 
-  for (const staffOfCenter of await centersOfTenant(tx, brand.tenantId)) {
-    await notify(
-      tx,
-      {staffOfCenter},
-      {
-        topic: 'brands',
-        link: {type: 'brand', id},
-        onceKey: `brand ${id} ${revision}`,
-        text: {
-          vi: {
-            title: `Thương hiệu chờ duyệt: ${name}`,
-            body: `${tenantName} đã gửi thông tin để duyệt.`,
-          },
-          en: {
-            title: `Brand to review: ${name}`,
-            body: `${tenantName} sent it for review.`,
-          },
-        },
+  const centerIds = await centersOfTenant(tx, brand.tenantId);
+  const reviewers = (centerIds.length > 0 ? centerIds : [NO_CENTER]).map(
+    staffOfCenter => ({staffOfCenter}),
+  );
+  await notify(tx, reviewers, {
+    topic: 'brands',
+    link: {type: 'brand', id},
+    text: {
+      vi: {
+        title: `Thương hiệu chờ duyệt: ${name}`,
+        body: `${tenantName} đã gửi thông tin để duyệt.`,
       },
-    );
-  }
+      en: {
+        title: `Brand to review: ${name}`,
+        body: `${tenantName} sent it for review.`,
+      },
+    },
+  });
   return brand;
 }
 

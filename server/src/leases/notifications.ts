@@ -1,11 +1,8 @@
 import {formatDate} from '@sanh/common/rules/format';
 import {eq} from 'drizzle-orm';
 import {centers} from '../directory/tables';
-import {
-  notify,
-  type NotificationText,
-  type Recipients,
-} from '../inbox/notifications/notify';
+import {notify, type NotificationText} from '../inbox/notifications/notify';
+import type {Recipients} from '../inbox/notifications/recipients';
 import type {Transaction} from '../platform/database/transaction';
 import {found} from '../platform/errors';
 import type {LeaseRow} from './tables';
@@ -70,6 +67,16 @@ export const news = {
       body: `needs unblocking: ${signer} entered a wrong code three times.`,
     },
   }),
+  signerGone: (signer: string) => ({
+    vi: {
+      title: 'Hợp đồng cần người ký khác',
+      body: `đang chờ ${signer}, người không còn quyền ký. Vui lòng thu hồi và gửi ký lại.`,
+    },
+    en: {
+      title: 'A lease needs another signer',
+      body: `awaits ${signer}, who can no longer sign. Please withdraw it and send it again.`,
+    },
+  }),
   declined: (reason: string) => ({
     vi: {
       title: 'Hợp đồng bị từ chối ký',
@@ -131,14 +138,12 @@ export async function tell(
     vi: {...vi, body: `Hợp đồng ${number} (gian ${place}) ${vi.body}`},
     en: {...en, body: `Lease ${number} (unit ${place}) ${en.body}`},
   };
-  for (const audience of audiences) {
-    await notify(tx, audience, {
-      topic: 'leases',
-      link: {type: 'lease', id: lease.id},
-      text,
-      onceKey,
-    });
-  }
+  await notify(tx, audiences, {
+    topic: 'leases',
+    link: {type: 'lease', id: lease.id},
+    text,
+    onceKey,
+  });
 }
 
 /** The tenant's users and the center's staff. */

@@ -4,7 +4,7 @@ import {SECOND} from '@sanh/common/rules/dates';
 import {sql} from 'drizzle-orm';
 import {Client} from 'pg';
 import type {Context, Viewer} from './context';
-import {canSee, type Ownership} from './scope';
+import {canSee, NO_CENTER, type Ownership} from './scope';
 
 const CHANNEL = 'sanh_live';
 
@@ -45,6 +45,17 @@ export function announce(
       ? {centerId: to.centerId, tenantId: to.tenantId}
       : to;
   return broadcast(ctx, {audience, event: {type: 'changed', topic}});
+}
+
+/** The same for a record in any number of centers, such as a tenant. */
+export async function announceAcross(
+  ctx: Context,
+  topic: Topic,
+  centerIds: readonly string[],
+  tenantId?: string,
+): Promise<void> {
+  await announce(ctx, topic, {centerId: NO_CENTER, tenantId});
+  for (const centerId of centerIds) await announce(ctx, topic, {centerId});
 }
 
 /** Hears every server's broadcasts until aborted, reconnecting by itself. */

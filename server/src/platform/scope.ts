@@ -1,4 +1,5 @@
 import {eq, sql, type Column, type SQL} from 'drizzle-orm';
+import {NIL} from 'uuid';
 import type {Viewer} from './context';
 import {isAnyOf} from './database/columns';
 import {ApiError} from './errors';
@@ -8,6 +9,9 @@ export interface Ownership<Id = string> {
   centerId: Id;
   tenantId?: Id | null;
 }
+
+/** For a record that is in no center: of management, only executives see it. */
+export const NO_CENTER = NIL;
 
 type Scoped = Pick<Viewer, 'role' | 'tenantId' | 'centerIds'>;
 

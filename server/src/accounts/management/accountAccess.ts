@@ -1,4 +1,5 @@
 import type {Account} from '@sanh/common/accounts/accountEndpoints';
+import {reportLostSigner} from '../../leases/signing/reportLostSigner';
 import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
 import {ApiError} from '../../platform/errors';
@@ -24,6 +25,7 @@ export function disableAccount(
   return changeAccount(ctx, id, async (tx, {disabledAt}) => {
     if (disabledAt) return;
     await changeCredentials(tx, id, {disabledAt: tx.clock.now()});
+    await reportLostSigner(tx, id);
     await audit(tx, 'account.disabled', id);
   });
 }

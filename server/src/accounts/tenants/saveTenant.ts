@@ -9,8 +9,8 @@ import {newId} from '../../platform/database/columns';
 import {violates} from '../../platform/database/sqlErrors';
 import {transact, type Transaction} from '../../platform/database/transaction';
 import {ApiError} from '../../platform/errors';
+import {announceAcross} from '../../platform/liveEvents';
 import {requirePrintable} from '../../platform/printable';
-import {announceToManagement} from '../announcements';
 import {requireAssignable} from '../assignableCenters';
 import {tenants} from '../tables';
 import {centersOfTenant} from '../tenantCenters';
@@ -35,7 +35,7 @@ async function writeTenant(
       ? new ApiError('tax_code_taken')
       : error;
   }
-  await announceToManagement(tx, 'tenants', [...formerCenterIds, ...centerIds]);
+  await announceAcross(tx, 'tenants', [...formerCenterIds, ...centerIds], id);
   return getTenant(tx, {id});
 }
 

@@ -4,22 +4,17 @@ import type {
   RecordLink,
 } from '@sanh/common/inbox/notification';
 import {excerpt} from '@sanh/common/rules/text';
-import {and, arrayContains, eq, isNull, ne, sql, type SQL} from 'drizzle-orm';
-import {users} from '../../accounts/tables';
-import {isAnyOf} from '../../platform/database/columns';
 import type {Transaction} from '../../platform/database/transaction';
 import {queueDelivery} from '../../platform/delivery/deliveries';
 import {announce, broadcast} from '../../platform/liveEvents';
+import {findRecipients, type Recipients} from './recipients';
 import {notifications} from './tables';
 
-export type Recipients =
-  | {userIds: readonly string[]}
-  | {usersOfTenant: string}
-  | {staffOfCenter: string};
+export type {Recipients};
 
 export type NotificationText = Bilingual<{title: string; body: string}>;
 
-export interface NewNotification {
+interface NewNotification {
   topic: NotificationTopic;
   link: RecordLink;
   text: NotificationText;
@@ -34,12 +29,6 @@ const mailFooter: Bilingual = {
   vi: 'Mở ứng dụng Sảnh để xem chi tiết.',
   en: 'Open the Sảnh app for the details.',
 };
-
-function isRecipient(to: Recipients): SQL {
-  if ('userIds' in to) return isAnyOf(users.id, to.userIds);
-  if ('usersOfTenant' in to) return eq(users.tenantId, to.usersOfTenant);
-  return sql`${eq(users.role, 'staff')} and ${arrayContains(users.centerIds, [to.staffOfCenter])}`;
-}
 
 function liveCopy(
   row: typeof notifications.$inferSelect,
@@ -63,28 +52,11 @@ function liveCopy(
  */
 export async function notify(
   tx: Transaction,
-  to: Recipients,
+  to: Recipients | Recipients[],
   {text, ...notification}: NewNotification,
 ): Promise<void> {
-  const recipients = await tx.db
-    .select({
-      id: users.id,
-      email: users.email,
-      language: users.language,
-      mutedTopics: users.mutedTopics,
-    })
-    .from(users)
-    .where(
-      and(
-        isRecipient(to),
-        isNull(users.disabledAt),
-        tx.viewer && ne(users.id, tx.viewer.id),
-      ),
-    )
-    // In one order, so that parallel runs cannot deadlock on their keys.
-    .orderBy(users.id);
-
-  for (const user of recipients) {
+  for (const user of await findRecipients(tx, [to].flat())) {
+    if (user.id === tx.viewer?.id) continue;
     const [row] = await tx.db
       .insert(notifications)
       .values({

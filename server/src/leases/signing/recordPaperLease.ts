@@ -33,6 +33,6 @@ export function recordPaperLease(
     }
 
     const userIds = (await listSigners(tx, lease)).executive.map(({id}) => id);
-    await tell(tx, lease, [{userIds}], news.pleaseConfirm);
+    await tell(tx, lease, [{userIds, seeing: lease}], news.pleaseConfirm);
   });
 }

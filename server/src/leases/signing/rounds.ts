@@ -146,7 +146,10 @@ export async function voidRound(
   await tell(
     tx,
     lease,
-    [{userIds: [round.sentBy, ...askedSoFar]}],
+    [
+      {staffOfCenter: lease.centerId, inCharge: round.sentBy},
+      {userIds: askedSoFar, seeing: lease},
+    ],
     news[outcome](reason),
   );
 }

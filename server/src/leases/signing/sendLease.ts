@@ -74,6 +74,11 @@ export function sendLease(ctx: UserContext, input: Sending): Promise<Lease> {
         signerEmail: signers[party].email,
       })),
     );
-    await tell(tx, lease, [{userIds: [signers.tenant.id]}], news.pleaseSign);
+    await tell(
+      tx,
+      lease,
+      [{userIds: [signers.tenant.id], seeing: lease}],
+      news.pleaseSign,
+    );
   });
 }

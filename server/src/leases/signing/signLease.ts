@@ -43,13 +43,11 @@ async function countWrongCode(
   } else {
     await saveSignature(tx, signature, {wrongCodes, state: 'pending'});
     await recordAction(tx, lease, 'lease.blocked', {roundId});
-    // The sender is most often one of the staff too, and the key tells them once.
     await tell(
       tx,
       lease,
-      [{staffOfCenter: lease.centerId}, {userIds: [sentBy]}],
+      [{staffOfCenter: lease.centerId}, {userIds: [sentBy], seeing: lease}],
       news.blocked(signerName),
-      `blocked ${lease.id} ${lease.version}`,
     );
   }
   return new ApiError('wrong_code', {attemptsLeft});
@@ -64,7 +62,12 @@ async function passOn(tx: LeaseTransaction, lease: LeaseRow): Promise<void> {
     await saveLease(tx, lease, {nextSignerId}, 'lease.signed', {
       roundId: round.id,
     });
-    await tell(tx, lease, [{userIds: [nextSignerId]}], news.pleaseCountersign);
+    await tell(
+      tx,
+      lease,
+      [{userIds: [nextSignerId], seeing: lease}],
+      news.pleaseCountersign,
+    );
   } else {
     await addSignedCopy(tx, lease, round);
     await completeRound(tx, lease, round, 'lease.countersigned');

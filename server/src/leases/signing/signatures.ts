@@ -12,7 +12,8 @@ export function ownSignature(
 ): SignatureRow {
   if (isVoided(round)) throw new ApiError('lease_changed');
   const own = round.signatures.find(row => row.signerUserId === viewer.id);
-  if (!own) throw new ApiError('not_the_signer');
+  // A signer whose role has changed no longer speaks for their side.
+  if (own?.party !== viewer.role) throw new ApiError('not_the_signer');
   return own;
 }
 

@@ -28,6 +28,11 @@ export function unblockSigner(
       signerName,
       reason,
     });
-    await tell(tx, lease, [{userIds: [signerUserId]}], news.unblocked);
+    await tell(
+      tx,
+      lease,
+      [{userIds: [signerUserId], seeing: lease}],
+      news.unblocked,
+    );
   });
 }
