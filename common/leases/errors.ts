@@ -4,7 +4,7 @@ export const leaseErrors = {
   lease_changed: [409, 'This contract changed; reload'],
   wrong_lease_status: [409, "The lease's status does not allow this"],
   unit_already_leased: [409, 'Another lease holds the unit on those dates'],
-  lease_tenant_fixed: [409, 'A sent or renewed lease keeps its tenant'],
+  lease_tenant_fixed: [409, 'A lease that was once sent keeps its tenant'],
   operator_details_missing: [
     409,
     "An executive must enter the operator's legal details first",

@@ -161,7 +161,7 @@ export const leases = {
     unit_already_leased:
       'Another sent or signed lease holds this unit on some of these dates. Change the unit or the dates.',
     lease_tenant_fixed:
-      'The tenant of a renewal, or of a lease that was once sent, cannot be changed. Draft a new lease.',
+      'The tenant of a lease that was once sent cannot be changed. Draft a new lease.',
     operator_details_missing:
       'The contract needs the operator’s legal details. Ask an executive to enter them first.',
     contract_unprintable:

@@ -164,7 +164,7 @@ export const leases: typeof en = {
     unit_already_leased:
       'Gian hàng đã có hợp đồng khác đang chờ ký hoặc đã ký trong thời gian này. Hãy đổi gian hàng hoặc thời hạn.',
     lease_tenant_fixed:
-      'Không thể đổi khách thuê của hợp đồng gia hạn hoặc đã từng gửi ký. Hãy soạn hợp đồng mới.',
+      'Không thể đổi khách thuê của hợp đồng đã từng gửi ký. Hãy soạn hợp đồng mới.',
     operator_details_missing:
       'Hợp đồng cần thông tin pháp lý của đơn vị vận hành. Hãy đề nghị ban lãnh đạo nhập trước.',
     contract_unprintable:

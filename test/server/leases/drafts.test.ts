@@ -212,6 +212,17 @@ test('an annex whose name cannot be printed is refused', async () => {
   });
 });
 
+test("one tenant's annexes do not go with the draft to another", async () => {
+  const {id: tenantId} = await addTenant(server, {centerIds: [mall.center.id]});
+  const {url} = await staff.upload('pdf', await pdf());
+  const draft = await change(staff, attach, await draftLease(server, mall), {
+    contractUrl: null,
+    annexUrls: [url],
+  });
+  const {attachments} = await change(staff, update, draft, {tenantId});
+  expect(attachments.annexes).toEqual([]);
+});
+
 test('a lease that was once sent keeps its tenant', async () => {
   const {id: tenantId} = await addTenant(server, {centerIds: [mall.center.id]});
   expect(

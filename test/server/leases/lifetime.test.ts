@@ -197,3 +197,36 @@ test('confirming cannot stand in for electronic signatures', async () => {
     change(executive, confirmPaper, await sentLease(server, mall)),
   ).rejects.toMatchObject({code: 'wrong_lease_status'});
 });
+
+test('a lease whose renewal is terminated before it begins can be renewed again', async () => {
+  const lease = await endingIn(200);
+  const first = await signByBoth(
+    server,
+    mall,
+    await send(mall, await change(staff, renew, lease)),
+  );
+  await change(staff, terminate, first, {
+    date: server.today(),
+    reason: 'Đàm phán lại',
+  });
+  const second = await send(mall, await change(staff, renew, lease));
+  expect(second).toMatchObject({
+    startDate: first.startDate,
+    renews: {id: lease.id},
+  });
+});
+
+test.each(['tenant', 'center'])(
+  'a renewal draft that is reused for another %s renews nothing',
+  async kind => {
+    const lease = await endingIn(200);
+    const other = await addMall(server);
+    const draft = await change(staff, renew, lease);
+    expect(
+      await change(executive, leaseEndpoints.update, draft, {
+        [`${kind}Id`]: other[kind].id,
+      }),
+    ).toMatchObject({renews: null});
+    expect((await change(staff, renew, lease)).id).not.toBe(draft.id);
+  },
+);

@@ -41,10 +41,7 @@ export function TermFields({form, lease}: Props): ReactElement {
 
   return (
     <>
-      <TenantField
-        {...term('tenantId')}
-        disabled={!!lease?.renews || !!lease?.rounds.length}
-      />
+      <TenantField {...term('tenantId')} disabled={!!lease?.rounds.length} />
       <CenterField {...term('centerId')} />
       <TextField
         {...term('unitCode')}

@@ -2,7 +2,7 @@ import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import {checkInput} from '@sanh/common/api/problems';
 import type {leaseEndpoints} from '@sanh/common/leases/endpoints';
 import type {Lease} from '@sanh/common/leases/models';
-import {leaseTerms, termName} from '@sanh/common/leases/terms';
+import {leaseTerms, termName, type LeaseTerms} from '@sanh/common/leases/terms';
 import {eq} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
 import {ApiError} from '../../platform/errors';
@@ -17,12 +17,19 @@ async function requireNoPast(
   {db}: UserContext,
   lease: LeaseRow,
 ): Promise<void> {
-  if (
-    lease.renewsLeaseId ||
-    (await db.$count(rounds, eq(rounds.leaseId, lease.id)))
-  ) {
+  if (await db.$count(rounds, eq(rounds.leaseId, lease.id))) {
     throw new ApiError('lease_tenant_fixed');
   }
+}
+
+/** What no longer belongs to a draft once these terms have changed. */
+function outdatedBy(changed: (keyof LeaseTerms)[]): Partial<LeaseRow> {
+  const newTenant = changed.includes('tenantId');
+  return {
+    ...(changed.length > 0 && {contractFileId: null}),
+    ...(newTenant && {annexFileIds: []}),
+    ...((newTenant || changed.includes('centerId')) && {renewsLeaseId: null}),
+  };
 }
 
 export function updateLease(
@@ -46,12 +53,10 @@ export function updateLease(
     }
     await admitTerms(tx, terms);
 
-    // An uploaded contract would go on stating the old terms.
-    const contractFileId = changed.length > 0 ? null : lease.contractFileId;
     await saveLease(
       tx,
       lease,
-      {...columnsOf(terms), contractFileId},
+      {...columnsOf(terms), ...outdatedBy(changed)},
       'lease.edited',
       {changed},
     );

@@ -16,7 +16,13 @@ export function terminateLease(
     await saveLease(
       tx,
       lease,
-      {status: 'terminated', terminatedOn: date, terminationReason: reason},
+      {
+        status: 'terminated',
+        terminatedOn: date,
+        terminationReason: reason,
+        // A renewal that never begins leaves the earlier lease free to be renewed.
+        ...(date < lease.startDate && {renewsLeaseId: null}),
+      },
       'lease.terminated',
       {date, reason},
     );
