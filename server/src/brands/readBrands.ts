@@ -5,7 +5,8 @@ import {urlOfFile} from '@sanh/common/files/endpoints';
 import {and, eq} from 'drizzle-orm';
 import {tenants} from '../accounts/tables';
 import {tenantInScope} from '../accounts/tenants/tenantScope';
-import type {UserContext} from '../platform/context';
+import {isCurrent} from '../leases/leasePeriod';
+import {today, type UserContext} from '../platform/context';
 import {narrow, only, readPage, type Window} from '../platform/database/paging';
 import {found} from '../platform/errors';
 import type {FileGuard} from '../platform/files/downloadFile';
@@ -19,7 +20,8 @@ async function selectBrands(
     .select({brand: brands, tenantName: tenants.legalName})
     .from(brands)
     .innerJoin(tenants, eq(tenants.id, brands.tenantId))
-    .where(and(tenantInScope(ctx), after))
+    // A center that the tenant has left has no say in its listing elsewhere.
+    .where(and(tenantInScope(ctx, isCurrent(today(ctx))), after))
     .orderBy(...order)
     .limit(limit);
   return rows.map(({brand: {proposed, updatedAt, ...brand}, tenantName}) => ({

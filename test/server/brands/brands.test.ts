@@ -41,6 +41,25 @@ test('a change and its logo become public only on approval', async () => {
   expect((await stakeholder.send(brand.logoUrl)).status).toBe(200);
 });
 
+test.each([
+  {status: 'draft'},
+  {status: 'expired', endDate: addDays(server.today(), -1)},
+])(
+  'staff whose only lease with the tenant is $status cannot review its brand',
+  async fields => {
+    const {brand, tenant} = await renamedBrand();
+    const {center, staff} = await addMall(server);
+    await addLease(server, {center, tenant}, fields);
+    await expect(staff.call(api.approve, brand)).rejects.toMatchObject({
+      status: 404,
+    });
+    await addLease(server, {center, tenant});
+    expect(await staff.call(api.approve, brand)).toMatchObject({
+      reviewStatus: 'approved',
+    });
+  },
+);
+
 test('a rejection shows its note and changes no listing', async () => {
   const {staff, tenantUser, brand, published} = await renamedBrand();
   await staff.call(api.reject, {...brand, note: 'Logo bị mờ'});

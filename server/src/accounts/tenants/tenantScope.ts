@@ -31,6 +31,7 @@ export function assignedToAny(
 export function tenantIdsIn(
   {db}: Context,
   centerIds: readonly string[],
+  leaseCounts?: SQL,
 ): SQLWrapper {
   return db
     .select({id: tenants.id})
@@ -40,15 +41,17 @@ export function tenantIdsIn(
       db
         .select({id: leases.tenantId})
         .from(leases)
-        .where(isAnyOf(leases.centerId, centerIds)),
+        .where(and(isAnyOf(leases.centerId, centerIds), leaseCounts)),
     );
 }
 
 /** For a query on `tenants`, which unlike other records span several centers. */
-export function tenantInScope(ctx: UserContext): SQL {
+export function tenantInScope(ctx: UserContext, leaseCounts?: SQL): SQL {
   const {role, tenantId, centerIds} = ctx.viewer;
   if (role === 'executive') return sql`true`;
-  if (role === 'staff') return isAmong(tenants.id, tenantIdsIn(ctx, centerIds));
+  if (role === 'staff') {
+    return isAmong(tenants.id, tenantIdsIn(ctx, centerIds, leaseCounts));
+  }
   return tenantId ? eq(tenants.id, tenantId) : sql`false`;
 }
 
