@@ -44,6 +44,26 @@ test.each([
   expect(file.name).toBe(name);
 });
 
+test.each(['Hóa đơn.jpg', 'Hóa.jpg', "a';b=c.jpg", '한국 🙂.jpg'])(
+  '%s is downloaded under a header that holds it',
+  async name => {
+    const {url} = await tenantUser.upload('photo', await jpeg(), name);
+    const {headers} = await tenantUser.send(url);
+    expect(decodeURIComponent(headers.get('content-disposition'))).toContain(
+      name,
+    );
+  },
+);
+
+test.each(['plan', 'pdf', 'import'])(
+  'a tenant cannot upload a large file as a %s',
+  async kind => {
+    await expect(tenantUser.upload(kind, await jpeg())).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  },
+);
+
 test('a photo is turned upright, fitted to 1600 pixels and stripped of metadata', async () => {
   const sideways = await sharp(await jpeg(3200, 1600))
     .withMetadata({orientation: 6})

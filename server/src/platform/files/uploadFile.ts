@@ -3,6 +3,7 @@ import type {FileKind, StoredFile} from '@sanh/common/files/endpoints';
 import {byteLimits, MAX_PHOTO_SIDE} from '@sanh/common/rules/limits';
 import type {ReceiveUpload} from '../area';
 import type {UserContext} from '../context';
+import {ApiError} from '../errors';
 import {checkPdf} from './checkPdf';
 import {saveFile, type FileContent} from './fileStore';
 import {fitImage} from './fitImage';
@@ -33,6 +34,9 @@ export async function uploadFile(
   {kind}: {kind: FileKind},
   receive: ReceiveUpload,
 ): Promise<StoredFile> {
+  if (ctx.viewer.role === 'tenant' && kind !== 'photo') {
+    throw new ApiError('forbidden');
+  }
   const {name, bytes} = await receive(byteLimits[kind]);
   return saveFile(ctx, {
     kind,

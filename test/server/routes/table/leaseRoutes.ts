@@ -6,7 +6,7 @@ import {
   sign,
   termsFor,
 } from '../../../support/leases';
-import {addLease} from '../../../support/records';
+import {addLease, jpeg} from '../../../support/records';
 import {
   executives,
   ownManagement,
@@ -110,7 +110,7 @@ export const leaseRoutes = {
   ],
   'POST /uploads/:kind': [
     parties,
-    async () => ({kind: 'pdf', file: await pdf()}),
+    async () => ({kind: 'photo', file: await jpeg()}),
   ],
   'GET /files/:id': [
     {...ownParties, stakeholder: 404},
