@@ -9,5 +9,5 @@ export const generalErrors = {
   too_large: [413, 'The request is too large'],
   rate_limited: [429, 'Too many requests; try again shortly'],
   internal: [500, 'Something went wrong on the server'],
-  unavailable: [503, 'The server cannot reach its database'],
+  unavailable: [503, 'The database is busy or out of reach; try again'],
 } satisfies ErrorCatalog;

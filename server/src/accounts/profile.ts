@@ -64,13 +64,13 @@ export async function getProfile(ctx: UserContext): Promise<User> {
 export async function setPreferences(
   ctx: UserContext,
   {
-    language = ctx.viewer.language,
+    language,
     mutedTopics,
   }: CheckedInputOf<typeof sessionEndpoints.setPreferences>,
 ): Promise<User> {
   const rows = await ctx.db
     .update(users)
-    .set({language, mutedTopics})
+    .set({language: language ?? users.language, mutedTopics})
     .where(eq(users.id, ctx.viewer.id))
     .returning();
   return presentProfile(ctx, found(rows));

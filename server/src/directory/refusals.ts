@@ -1,5 +1,5 @@
 import type {ErrorCode} from '@sanh/common/api/errors';
-import {isStillReferenced, violates} from '../platform/database/sqlErrors';
+import {breaksReference, violates} from '../platform/database/sqlErrors';
 import {ApiError, fieldError} from '../platform/errors';
 
 /** For a write's `catch`: blames a broken unique constraint on a field. */
@@ -15,6 +15,6 @@ export function asTaken(
 /** For a delete's `catch`: says that other records still name this one. */
 export function asInUse(code: ErrorCode): (error: unknown) => never {
   return error => {
-    throw isStillReferenced(error) ? new ApiError(code) : error;
+    throw breaksReference(error) ? new ApiError(code) : error;
   };
 }

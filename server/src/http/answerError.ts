@@ -1,5 +1,9 @@
 import type {ErrorRequestHandler} from 'express';
-import {isConnectionLoss} from '../platform/database/sqlErrors';
+import {
+  breaksReference,
+  isConnectionLoss,
+  isDeadlock,
+} from '../platform/database/sqlErrors';
 import {ApiError} from '../platform/errors';
 
 function asApiError(error: unknown): ApiError {
@@ -10,7 +14,11 @@ function asApiError(error: unknown): ApiError {
     error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 413) return new ApiError('too_large');
   if (status < 500) return new ApiError('invalid_input');
-  return new ApiError(isConnectionLoss(error) ? 'unavailable' : 'internal');
+
+  // A record that the call had checked was removed before the call wrote.
+  if (breaksReference(error)) return new ApiError('not_found');
+  const willPass = isConnectionLoss(error) || isDeadlock(error);
+  return new ApiError(willPass ? 'unavailable' : 'internal');
 }
 
 export const answerError: ErrorRequestHandler = (

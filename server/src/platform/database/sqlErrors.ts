@@ -5,6 +5,11 @@ function driverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
+function hasState(error: unknown, states: RegExp): boolean {
+  const cause = driverError(error);
+  return cause instanceof DatabaseError && states.test(cause.code ?? '');
+}
+
 export function violates(error: unknown, constraint: string): boolean {
   const cause = driverError(error);
   return cause instanceof DatabaseError && cause.constraint === constraint;
@@ -12,8 +17,7 @@ export function violates(error: unknown, constraint: string): boolean {
 
 /** A value that its column's type cannot hold. */
 export function isBadValue(error: unknown): boolean {
-  const cause = driverError(error);
-  return cause instanceof DatabaseError && /^22/.test(cause.code ?? '');
+  return hasState(error, /^22/);
 }
 
 const LOST_STATES = /^(08|53300|57P)/;
@@ -30,8 +34,11 @@ export function isConnectionLoss(error: unknown): boolean {
   return cause instanceof Error && LOST_MESSAGES.test(cause.message);
 }
 
-/** A delete that a foreign key refused. */
-export function isStillReferenced(error: unknown): boolean {
-  const cause = driverError(error);
-  return cause instanceof DatabaseError && cause.code === '23503';
+/** A write names a row that is gone, or a delete takes one that is still named. */
+export function breaksReference(error: unknown): boolean {
+  return hasState(error, /^23503$/);
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return hasState(error, /^40P01$/);
 }
