@@ -1,7 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect} from 'react';
 import {itemsOf, type PagedQuery} from '../../../Components/lists/PagedList';
 import {useOutgoing} from '../../../Hooks/useOutbox';
-import {useUser} from '../../../Hooks/useSession';
+import {useSession, useUser} from '../../../Hooks/useSession';
 import type {LocalFile} from '../../../Models/Device';
 import {
   useMessagesInfiniteQuery,
@@ -36,6 +37,7 @@ interface Conversation {
 
 export function useConversation(address: Address): Conversation {
   const user = useUser();
+  const {outbox} = useSession();
   const search = useThreadsInfiniteQuery(
     address.threadId === null
       ? {centerId: address.parties.centerId, tenantId: address.parties.tenantId}
@@ -47,6 +49,15 @@ export function useConversation(address: Address): Conversation {
   const outgoing = useOutgoing('message').filter(
     ({content}) => threadKey(content.to) === threadKey(address),
   );
+
+  // Its answer was lost and its repeat refused. Left unseen, it would hold up the thread.
+  const arrivedAnyway = outgoing.find(
+    ({failure, localId}) =>
+      failure && messages.some(message => message.localId === localId),
+  );
+  useEffect(() => {
+    if (arrivedAnyway) void outbox.discard(arrivedAnyway);
+  }, [arrivedAnyway, outbox]);
 
   function ownLine(item: OutboxItem<MessageContent>): Line {
     const {localId, content, photos, queuedAt, receipt} = item;
