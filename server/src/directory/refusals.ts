@@ -1,5 +1,5 @@
 import type {ErrorCode} from '@sanh/common/api/errors';
-import {breaksReference, violates} from '../platform/database/sqlErrors';
+import {breaksReference, onViolation} from '../platform/database/sqlErrors';
 import {ApiError, fieldError} from '../platform/errors';
 
 /** For a write's `catch`: blames a broken unique constraint on a field. */
@@ -7,9 +7,7 @@ export function asTaken(
   constraint: string,
   field: string,
 ): (error: unknown) => never {
-  return error => {
-    throw violates(error, constraint) ? fieldError(field, 'taken') : error;
-  };
+  return onViolation(constraint, fieldError(field, 'taken'));
 }
 
 /** For a delete's `catch`: says that other records still name this one. */

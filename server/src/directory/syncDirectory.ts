@@ -6,7 +6,6 @@ import {
   and,
   asc,
   eq,
-  gt,
   inArray,
   notExists,
   sql,
@@ -14,23 +13,25 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type {Pool} from 'pg';
-import {cursorAt, locateCursor, type FeedPlace} from '../platform/changes';
+import {
+  cursorAt,
+  isAfter,
+  locateCursor,
+  type FeedPlace,
+} from '../platform/changes';
 import type {Context} from '../platform/context';
+import {isAmong} from '../platform/database/columns';
 import {inSnapshot} from '../platform/database/transaction';
 import {found} from '../platform/errors';
 import {PackedJson} from '../platform/packedJson';
 import {changes} from '../platform/tables';
 import {presentCenters} from './centers/readCenters';
-import {listingOf, selectStores, storeIdIn} from './stores/readStores';
+import {listingOf, selectStores} from './stores/readStores';
 import {categories, centers, stores} from './tables';
 
 const STORES_AT_A_TIME = 500;
 
 const allButStores = directoryDelta.omit({stores: true});
-
-function isAfter({feed, position}: FeedPlace): SQL | undefined {
-  return and(eq(changes.feed, feed), gt(changes.position, position));
-}
 
 function changedSince(
   {db}: Context,
@@ -80,11 +81,11 @@ async function* storesAsJson(
   );
   for (let at = 0; at < ids.length; at += STORES_AT_A_TIME) {
     const batch = sql.param(ids.slice(at, at + STORES_AT_A_TIME));
-    const rows = await selectStores(
-      ctx,
-      storeIdIn(sql`select unnest(${batch}::uuid[])`),
-      {order: [asc(stores.id)], limit: STORES_AT_A_TIME},
-    );
+    const rows = await selectStores(ctx, {
+      after: isAmong(stores.id, sql`select unnest(${batch}::uuid[])`),
+      order: [asc(stores.id)],
+      limit: STORES_AT_A_TIME,
+    });
     const listed = directoryDelta.shape.stores.parse(rows.map(listingOf));
     yield (at > 0 ? ',' : '') + JSON.stringify(listed).slice(1, -1);
   }

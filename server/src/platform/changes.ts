@@ -1,4 +1,4 @@
-import {and, eq, gt, sql} from 'drizzle-orm';
+import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
 import type {Context} from './context';
 import type {Transaction} from './database/transaction';
 import {found} from './errors';
@@ -84,16 +84,20 @@ export async function locateCursor(
   };
 }
 
+export function isAfter({feed, position}: FeedPlace): SQL | undefined {
+  return and(eq(changes.feed, feed), gt(changes.position, position));
+}
+
 /** Oldest first. */
 export async function changesAfter(
   {db}: Context,
-  {feed, position}: FeedPlace,
+  place: FeedPlace,
   limit: number,
 ): Promise<(typeof changes.$inferSelect)[]> {
   return db
     .select()
     .from(changes)
-    .where(and(eq(changes.feed, feed), gt(changes.position, position)))
+    .where(isAfter(place))
     .orderBy(changes.position)
     .limit(limit);
 }

@@ -7,13 +7,20 @@ import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
 import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
-import {mapPage, readPage} from '../../platform/database/paging';
+import {holdsAnyOf, isAmong} from '../../platform/database/columns';
+import {
+  mapPage,
+  narrow,
+  only,
+  readPage,
+  type Window,
+} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
 import {lockouts} from '../limits/tables';
 import {accountLinks} from '../links/tables';
 import {presentUser} from '../profile';
 import {tenants, users, type UserRow} from '../tables';
-import {assignedToAny, isAmong, tenantIdsIn} from '../tenants/tenantScope';
+import {tenantIdsIn} from '../tenants/tenantScope';
 import {hasWords} from '../textSearch';
 
 interface AccountRow {
@@ -35,7 +42,7 @@ function accountInScope(ctx: UserContext): SQL {
     .where(
       and(
         eq(users.role, 'stakeholder'),
-        assignedToAny(users.centerIds, viewer.centerIds),
+        holdsAnyOf(users.centerIds, viewer.centerIds),
       ),
     );
   const tenantUsers = db
@@ -47,8 +54,7 @@ function accountInScope(ctx: UserContext): SQL {
 
 function selectAccounts(
   ctx: UserContext,
-  where: SQL | undefined,
-  {order, limit}: {order: SQL[]; limit: number} = {order: [], limit: 1},
+  {after, order, limit}: Window,
 ): Promise<AccountRow[]> {
   const now = ctx.clock.now();
   return ctx.db
@@ -75,7 +81,7 @@ function selectAccounts(
         gt(accountLinks.expiresAt, now),
       ),
     )
-    .where(and(accountInScope(ctx), where))
+    .where(and(accountInScope(ctx), after))
     .orderBy(...order)
     .limit(limit);
 }
@@ -104,7 +110,9 @@ export async function getAccount(
   ctx: UserContext,
   {id}: {id: string},
 ): Promise<Account> {
-  return presentAccount(found(await selectAccounts(ctx, eq(users.id, id))));
+  return presentAccount(
+    found(await selectAccounts(ctx, only(eq(users.id, id)))),
+  );
 }
 
 export async function listAccounts(
@@ -123,8 +131,7 @@ export async function listAccounts(
   );
   const rows = await readPage(page, {
     by: [users.createdAt, users.id],
-    select: ({after, ...window}) =>
-      selectAccounts(ctx, and(wanted, after), window),
+    select: window => selectAccounts(ctx, narrow(window, wanted)),
     keyOf: ({user}) => [user.createdAt, user.id],
   });
   return mapPage(rows, presentAccount);

@@ -5,7 +5,10 @@ import type {
 import {HOUR, later} from '@sanh/common/rules/dates';
 import {and, eq, gt, lt} from 'drizzle-orm';
 import type {Context} from '../../platform/context';
-import {transact, type Transaction} from '../../platform/database/transaction';
+import {
+  transactThenRefuse,
+  type Transaction,
+} from '../../platform/database/transaction';
 import {ApiError} from '../../platform/errors';
 import type {SecondFactor} from '../credentials';
 import {countMessage} from '../limits/messageLimit';
@@ -75,13 +78,13 @@ async function checkProof(
  * Hands the chosen factor to `adopt` if the code proves it. A wrong code is
  * counted, and committed, before it is refused.
  */
-export async function finishEnrolment<Ctx extends Context, Result>(
+export function finishEnrolment<Ctx extends Context, Result>(
   ctx: Ctx,
   {userId, code}: {userId: string; code: string},
   adopt: (tx: Transaction<Ctx>, factor: SecondFactor) => Promise<Result>,
 ): Promise<Result> {
   const ofUser = eq(enrolments.userId, userId);
-  const result = await transact(ctx, async tx => {
+  return transactThenRefuse<Ctx, Result>(ctx, async tx => {
     await lockUser(tx, userId);
     const [chosen] = await tx.db
       .select()
@@ -109,6 +112,4 @@ export async function finishEnrolment<Ctx extends Context, Result>(
     }
     return new ApiError(codeErrors[outcome]);
   });
-  if (result instanceof ApiError) throw result;
-  return result;
 }

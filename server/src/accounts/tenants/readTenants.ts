@@ -4,23 +4,23 @@ import type {
 } from '@sanh/common/accounts/tenantEndpoints';
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
-import {and, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, isNull, sql} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
-import {readPage} from '../../platform/database/paging';
+import {isAmong} from '../../platform/database/columns';
+import {
+  narrow,
+  only,
+  readPage,
+  type Window,
+} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
 import {tenants, users} from '../tables';
 import {hasWords} from '../textSearch';
-import {
-  isAmong,
-  managesTenant,
-  tenantIdsIn,
-  tenantInScope,
-} from './tenantScope';
+import {managesTenant, tenantIdsIn, tenantInScope} from './tenantScope';
 
 function selectTenants(
   ctx: UserContext,
-  where: SQL | undefined,
-  {order, limit}: {order: SQL[]; limit: number} = {order: [], limit: 1},
+  {after, order, limit}: Window,
 ): Promise<(Tenant & {createdAt: Date})[]> {
   const contacts = ctx.db
     .select({id: users.id})
@@ -33,7 +33,7 @@ function selectTenants(
       canManage: managesTenant(ctx),
     })
     .from(tenants)
-    .where(and(tenantInScope(ctx), where))
+    .where(and(tenantInScope(ctx), after))
     .orderBy(...order)
     .limit(limit);
 }
@@ -42,7 +42,7 @@ export async function findTenant(
   ctx: UserContext,
   id: string,
 ): Promise<Tenant | undefined> {
-  const [tenant] = await selectTenants(ctx, eq(tenants.id, id));
+  const [tenant] = await selectTenants(ctx, only(eq(tenants.id, id)));
   return tenant;
 }
 
@@ -50,7 +50,7 @@ export async function getTenant(
   ctx: UserContext,
   {id}: {id: string},
 ): Promise<Tenant> {
-  return found(await selectTenants(ctx, eq(tenants.id, id)));
+  return found(await selectTenants(ctx, only(eq(tenants.id, id))));
 }
 
 export function listTenants(
@@ -63,8 +63,7 @@ export function listTenants(
   );
   return readPage(page, {
     by: [tenants.createdAt, tenants.id],
-    select: ({after, ...window}) =>
-      selectTenants(ctx, and(wanted, after), window),
+    select: window => selectTenants(ctx, narrow(window, wanted)),
     keyOf: tenant => [tenant.createdAt, tenant.id],
   });
 }

@@ -6,7 +6,7 @@ import {eq} from 'drizzle-orm';
 import {audit} from '../../platform/audit';
 import type {UserContext} from '../../platform/context';
 import {newId} from '../../platform/database/columns';
-import {violates} from '../../platform/database/sqlErrors';
+import {onViolation} from '../../platform/database/sqlErrors';
 import {transact, type Transaction} from '../../platform/database/transaction';
 import {ApiError} from '../../platform/errors';
 import {announceAcross} from '../../platform/liveEvents';
@@ -25,16 +25,11 @@ async function writeTenant(
   requirePrintable(printed);
   await requireAssignable(tx, centerIds);
   const formerCenterIds = await centersOfTenant(tx, id);
-  try {
-    await tx.db
-      .insert(tenants)
-      .values({id, ...details, createdAt: tx.clock.now()})
-      .onConflictDoUpdate({target: tenants.id, set: details});
-  } catch (error) {
-    throw violates(error, 'tenants_tax_code')
-      ? new ApiError('tax_code_taken')
-      : error;
-  }
+  await tx.db
+    .insert(tenants)
+    .values({id, ...details, createdAt: tx.clock.now()})
+    .onConflictDoUpdate({target: tenants.id, set: details})
+    .catch(onViolation('tenants_tax_code', new ApiError('tax_code_taken')));
   await announceAcross(tx, 'tenants', [...formerCenterIds, ...centerIds], id);
   return getTenant(tx, {id});
 }

@@ -5,27 +5,14 @@ import {
   ne,
   not,
   sql,
-  type Column,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import {leases} from '../../leases/tables';
 import type {Context, UserContext} from '../../platform/context';
-import {isAnyOf} from '../../platform/database/columns';
+import {holdsAnyOf, isAmong, isAnyOf} from '../../platform/database/columns';
 import {inScope} from '../../platform/scope';
 import {tenants} from '../tables';
-
-/** Finds the few ids first, where `in` may scan the whole table for them. */
-export function isAmong(column: Column, ids: SQLWrapper): SQL {
-  return sql`${column} = any(array${ids})`;
-}
-
-export function assignedToAny(
-  column: Column,
-  centerIds: readonly string[],
-): SQL {
-  return sql`${column} && ${sql.param(centerIds)}`;
-}
 
 /** Those that are assigned to one of these centers, or have a lease in one. */
 export function tenantIdsIn(
@@ -36,7 +23,7 @@ export function tenantIdsIn(
   return db
     .select({id: tenants.id})
     .from(tenants)
-    .where(assignedToAny(tenants.centerIds, centerIds))
+    .where(holdsAnyOf(tenants.centerIds, centerIds))
     .unionAll(
       db
         .select({id: leases.tenantId})

@@ -1,10 +1,10 @@
 import {and, eq, inArray} from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
 import {tenantIdsIn} from '../../accounts/tenants/tenantScope';
-import {isAnyOf} from '../../platform/database/columns';
 import type {Transaction} from '../../platform/database/transaction';
 import {fieldError} from '../../platform/errors';
-import {categories, floors, stores} from '../tables';
+import {requireCategories} from '../categories/requireCategories';
+import {floors, stores} from '../tables';
 
 type StoreFields = Partial<typeof stores.$inferSelect> & {centerId: string};
 
@@ -28,13 +28,7 @@ export async function checkStore(
   ) {
     throw fieldError('floorId', 'unknown_record');
   }
-  if (
-    categoryIds &&
-    (await tx.db.$count(categories, isAnyOf(categories.id, categoryIds))) <
-      categoryIds.length
-  ) {
-    throw fieldError('categoryIds', 'unknown_record');
-  }
+  if (categoryIds) await requireCategories(tx, categoryIds);
   if (
     tenantId &&
     !(await tx.db.$count(

@@ -1,31 +1,31 @@
 import type {Page, PageRequest} from '@sanh/common/api/paging';
 import type {BrandCopy} from '@sanh/common/brands/endpoints';
 import type {Store} from '@sanh/common/directory/models';
-import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {eq, getTableColumns} from 'drizzle-orm';
 import {brands} from '../../brands/tables';
 import type {Context, UserContext} from '../../platform/context';
-import {mapPage, readPage} from '../../platform/database/paging';
+import {
+  mapPage,
+  narrow,
+  only,
+  readPage,
+  type Window,
+} from '../../platform/database/paging';
 import {found} from '../../platform/errors';
 import {canSee} from '../../platform/scope';
 import {stores} from '../tables';
 
 type BrandedStore = typeof stores.$inferSelect & {brand: BrandCopy | null};
 
-/** For a batch of a few hundred, which as a plain list makes PostgreSQL scan the table. */
-export function storeIdIn(query: SQL): SQL {
-  return sql`${stores.id} = any(array(${query}))`;
-}
-
 export function selectStores(
   {db}: Context,
-  where: SQL | undefined,
-  {order, limit}: {order: SQL[]; limit: number},
+  {after, order, limit}: Window,
 ): Promise<BrandedStore[]> {
   return db
     .select({...getTableColumns(stores), brand: brands.approved})
     .from(stores)
     .leftJoin(brands, eq(brands.id, stores.brandId))
-    .where(where)
+    .where(after)
     .orderBy(...order)
     .limit(limit);
 }
@@ -49,9 +49,7 @@ export async function getStore(
   ctx: UserContext,
   {id}: {id: string},
 ): Promise<Store> {
-  const row = found(
-    await selectStores(ctx, eq(stores.id, id), {order: [], limit: 1}),
-  );
+  const row = found(await selectStores(ctx, only(eq(stores.id, id))));
   return row.tenantId && canSee(ctx.viewer, row)
     ? {...listingOf(row), tenantId: row.tenantId}
     : listingOf(row);
@@ -64,7 +62,7 @@ export async function listStores(
   const inCenter = centerId ? eq(stores.centerId, centerId) : undefined;
   const page = await readPage(request, {
     by: [stores.id],
-    select: window => selectStores(ctx, and(inCenter, window.after), window),
+    select: window => selectStores(ctx, narrow(window, inCenter)),
     keyOf: row => [row.id],
   });
   return mapPage(page, listingOf);

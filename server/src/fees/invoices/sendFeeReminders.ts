@@ -3,7 +3,7 @@ import {and, between, lt, type SQL} from 'drizzle-orm';
 import {notify} from '../../inbox/notifications/notify';
 import {today, type Context} from '../../platform/context';
 import {isAnyOf} from '../../platform/database/columns';
-import {transact, type Transaction} from '../../platform/database/transaction';
+import {inBatches, type Transaction} from '../../platform/database/transaction';
 import {invoices, isUnpaid} from '../tables';
 import {selectInvoices} from './presentInvoice';
 import {reminderText} from './reminderText';
@@ -61,9 +61,6 @@ async function remindBatch(
 export async function sendFeeReminders(ctx: Context): Promise<void> {
   const day = today(ctx);
   for (const milestone of milestonesOn(day)) {
-    let reminded: number;
-    do {
-      reminded = await transact(ctx, tx => remindBatch(tx, day, milestone));
-    } while (reminded === BATCH_SIZE);
+    await inBatches(ctx, BATCH_SIZE, tx => remindBatch(tx, day, milestone));
   }
 }

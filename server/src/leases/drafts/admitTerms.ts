@@ -1,7 +1,6 @@
 import type {LeaseTerms} from '@sanh/common/leases/terms';
-import {and, eq} from 'drizzle-orm';
-import {tenants} from '../../accounts/tables';
-import {tenantInScope} from '../../accounts/tenants/tenantScope';
+import {eq} from 'drizzle-orm';
+import {findTenant} from '../../accounts/tenants/readTenants';
 import {centers} from '../../directory/tables';
 import {ensureUnit} from '../../directory/units';
 import {fieldError} from '../../platform/errors';
@@ -19,12 +18,7 @@ export async function admitTerms(
   if (!(await tx.db.$count(centers, eq(centers.id, centerId)))) {
     throw fieldError('centerId', 'unknown_record');
   }
-  if (
-    !(await tx.db.$count(
-      tenants,
-      and(eq(tenants.id, tenantId), tenantInScope(tx)),
-    ))
-  ) {
+  if (!(await findTenant(tx, tenantId))) {
     throw fieldError('tenantId', 'unknown_record');
   }
   await ensureUnit(tx, centerId, unitCode);

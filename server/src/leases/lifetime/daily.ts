@@ -16,7 +16,7 @@ import {
 import {alias} from 'drizzle-orm/pg-core';
 import {today, type Context} from '../../platform/context';
 import {isAnyOf} from '../../platform/database/columns';
-import {transact, type Transaction} from '../../platform/database/transaction';
+import {inBatches, type Transaction} from '../../platform/database/transaction';
 import {saveLeases} from '../changeLease';
 import {bothSides, news, tell} from '../notifications';
 import {leases, type LeaseRow} from '../tables';
@@ -30,33 +30,22 @@ const isRunning = inArray(leases.status, runningStatuses);
  * Hands over the matching leases, locked, until `work` has left none matching.
  * Parallel runs share them out; one that a user holds waits for the next run.
  */
-async function inBatches(
+function withLeases(
   ctx: Context,
   due: SQL | undefined,
   work: (tx: Transaction, batch: LeaseRow[], isInBatch: SQL) => Promise<void>,
 ): Promise<void> {
-  let size: number;
-  do {
-    size = await transact(ctx, async tx => {
-      const batch = await tx.db
-        .select()
-        .from(leases)
-        .where(due)
-        .limit(BATCH_SIZE)
-        .for('no key update', {skipLocked: true});
-      if (batch.length > 0) {
-        await work(
-          tx,
-          batch,
-          isAnyOf(
-            leases.id,
-            batch.map(({id}) => id),
-          ),
-        );
-      }
-      return batch.length;
-    });
-  } while (size === BATCH_SIZE);
+  return inBatches(ctx, BATCH_SIZE, async tx => {
+    const batch = await tx.db
+      .select()
+      .from(leases)
+      .where(due)
+      .limit(BATCH_SIZE)
+      .for('no key update', {skipLocked: true});
+    const ids = batch.map(({id}) => id);
+    if (ids.length > 0) await work(tx, batch, isAnyOf(leases.id, ids));
+    return ids.length;
+  });
 }
 
 export async function ageLeases(ctx: Context): Promise<void> {
@@ -69,7 +58,7 @@ export async function ageLeases(ctx: Context): Promise<void> {
     ),
   };
   for (const status of ['expired', 'expiring'] as const) {
-    await inBatches(ctx, due[status], (tx, _, isInBatch) =>
+    await withLeases(ctx, due[status], (tx, _, isInBatch) =>
       saveLeases(tx, isInBatch, {status}, `lease.${status}`),
     );
   }
@@ -96,7 +85,7 @@ export async function remindOfRenewals(ctx: Context): Promise<void> {
       or(isNull(leases.remindedAtDays), gt(leases.remindedAtDays, days)),
       notExists(signedRenewal),
     );
-    await inBatches(ctx, due, async (tx, batch, isInBatch) => {
+    await withLeases(ctx, due, async (tx, batch, isInBatch) => {
       await tx.db.update(leases).set({remindedAtDays: days}).where(isInBatch);
       for (const lease of batch) {
         await tell(

@@ -17,6 +17,7 @@ import {tenants} from '../../accounts/tables';
 import {containing, hasWords} from '../../accounts/textSearch';
 import {centers} from '../../directory/tables';
 import {today, type UserContext} from '../../platform/context';
+import {isAmong} from '../../platform/database/columns';
 import {
   mapPage,
   narrow,
@@ -61,7 +62,7 @@ function firstMatches(
       serial ? eq(leases.serial, Number(serial)) : undefined,
     ),
   );
-  return sql`${leases.id} = any(array(${byTenant} union all ${byCode}))`;
+  return isAmong(leases.id, sql`${byTenant} union all ${byCode}`);
 }
 
 export async function listLeases(

@@ -1,7 +1,7 @@
 import type {ActionDetails, LeaseAction} from '@sanh/common/leases/models';
 import {and, eq} from 'drizzle-orm';
 import {centers, units} from '../../directory/tables';
-import {violates} from '../../platform/database/sqlErrors';
+import {onViolation} from '../../platform/database/sqlErrors';
 import {ApiError, found} from '../../platform/errors';
 import type {SavedFile} from '../../platform/files/fileStore';
 import {saveLease, type LeaseTransaction} from '../changeLease';
@@ -47,19 +47,15 @@ export async function startRound(
       })
       .returning({roundId: rounds.id}),
   );
-  try {
-    await saveLease(
-      tx,
-      lease,
-      {status: 'pending_signature', nextSignerId},
-      action,
-      {...details, roundId},
-    );
-  } catch (error) {
-    throw violates(error, 'leases_do_not_overlap')
-      ? new ApiError('unit_already_leased')
-      : error;
-  }
+  await saveLease(
+    tx,
+    lease,
+    {status: 'pending_signature', nextSignerId},
+    action,
+    {...details, roundId},
+  ).catch(
+    onViolation('leases_do_not_overlap', new ApiError('unit_already_leased')),
+  );
   return roundId;
 }
 

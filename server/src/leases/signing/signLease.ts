@@ -5,7 +5,7 @@ import type {signingEndpoints} from '@sanh/common/leases/signingEndpoints';
 import {readUser} from '../../accounts/profile';
 import {checkCode, codeErrors} from '../../accounts/secondFactor/codes';
 import type {UserContext} from '../../platform/context';
-import {transact} from '../../platform/database/transaction';
+import {transactThenRefuse} from '../../platform/database/transaction';
 import {ApiError} from '../../platform/errors';
 import {requirePrintable} from '../../platform/printable';
 import {
@@ -74,7 +74,6 @@ async function passOn(tx: LeaseTransaction, lease: LeaseRow): Promise<void> {
   }
 }
 
-/** A refused code is returned and not thrown, so that its count is committed. */
 async function trySigning(
   tx: LeaseTransaction,
   {id, version, sha256, typedName, code, deviceId}: Signing,
@@ -113,11 +112,9 @@ async function trySigning(
   return presentSignature(signed, round);
 }
 
-export async function signLease(
+export function signLease(
   ctx: UserContext,
   input: Signing,
 ): Promise<Signature> {
-  const result = await transact(ctx, tx => trySigning(tx, input));
-  if (result instanceof ApiError) throw result;
-  return result;
+  return transactThenRefuse(ctx, tx => trySigning(tx, input));
 }

@@ -1,4 +1,4 @@
-import {sql, type Column, type SQL} from 'drizzle-orm';
+import {sql, type Column, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {bigint, customType, timestamp, uuid} from 'drizzle-orm/pg-core';
 import {v7} from 'uuid';
 
@@ -21,4 +21,14 @@ export const bytes = customType<{data: Buffer}>({dataType: () => 'bytea'});
 /** Like `inArray`, but one parameter however long the list is. */
 export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Finds the few ids first, where `in` may scan the whole table for them. */
+export function isAmong(column: Column, ids: SQLWrapper): SQL {
+  return sql`${column} = any(array(${ids}))`;
+}
+
+/** Like `arrayOverlaps`, which throws for an empty list. */
+export function holdsAnyOf(column: Column, values: readonly string[]): SQL {
+  return sql`${column} && ${sql.param(values)}`;
 }

@@ -1,5 +1,6 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import {DatabaseError} from 'pg';
+import type {ApiError} from '../errors';
 
 function driverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
@@ -10,9 +11,17 @@ function hasState(error: unknown, states: RegExp): boolean {
   return cause instanceof DatabaseError && states.test(cause.code ?? '');
 }
 
-export function violates(error: unknown, constraint: string): boolean {
-  const cause = driverError(error);
-  return cause instanceof DatabaseError && cause.constraint === constraint;
+/** For a write's `catch`: answers a broken constraint with its refusal. */
+export function onViolation(
+  constraint: string,
+  refusal: ApiError,
+): (error: unknown) => never {
+  return error => {
+    const cause = driverError(error);
+    throw cause instanceof DatabaseError && cause.constraint === constraint
+      ? refusal
+      : error;
+  };
 }
 
 /** A value that its column's type cannot hold. */

@@ -1,5 +1,6 @@
 import {recordChanges, type Change} from '../changes';
 import type {Context} from '../context';
+import {ApiError} from '../errors';
 import {databaseOn} from './connection';
 
 /** A context whose `db` is an open transaction. */
@@ -31,6 +32,28 @@ export async function transact<Ctx extends Context, Result>(
   } finally {
     client.release();
   }
+}
+
+/** A refusal that `work` returns is thrown after commit, so that a failure stays counted. */
+export async function transactThenRefuse<Ctx extends Context, Result>(
+  ctx: Ctx,
+  work: (tx: Transaction<Ctx>) => Promise<Result | ApiError>,
+): Promise<Result> {
+  const result = await transact(ctx, work);
+  if (result instanceof ApiError) throw result;
+  return result;
+}
+
+/** Repeats `work`, each time in a transaction of its own, until it finds less than a batch. */
+export async function inBatches(
+  ctx: Context,
+  size: number,
+  work: (tx: Transaction) => Promise<number>,
+): Promise<void> {
+  let handled: number;
+  do {
+    handled = await transact(ctx, work);
+  } while (handled === size);
 }
 
 /** Runs several reads against one consistent view of the database. */

@@ -2,11 +2,10 @@ import {MAX_FLOORS} from '@sanh/common/directory/inputs';
 import type {Category} from '@sanh/common/directory/models';
 import {sql} from 'drizzle-orm';
 import type {z} from 'zod';
-import {newId} from '../../../platform/database/columns';
+import {isAmong, newId} from '../../../platform/database/columns';
 import type {Transaction} from '../../../platform/database/transaction';
 import {touchCenters} from '../../centers/touchCenters';
 import {publish} from '../../publish';
-import {storeIdIn} from '../../stores/readStores';
 import {floors, stores, units} from '../../tables';
 import type {Findings} from '../Findings';
 import type {Entries, Entry} from '../reading/checkLines';
@@ -96,10 +95,13 @@ async function storesAt(
     .select()
     .from(stores)
     .where(
-      storeIdIn(sql`
+      isAmong(
+        stores.id,
+        sql`
         select (select id from ${stores} where center_id = center and unit_code = unit)
         from unnest(${centerIds}::uuid[], ${unitCodes}::text[]) as place (center, unit)
-      `),
+      `,
+      ),
     );
   return new Map(rows.map(row => [keyOf(row), row]));
 }
