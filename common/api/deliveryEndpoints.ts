@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {byId, defineEndpoints} from './endpoint';
 
 /** `retrying` has failed at least once; `failed` will not be tried again. */
-export const deliveryStatus = z.enum(['queued', 'sent', 'retrying', 'failed']);
+const deliveryStatus = z.enum(['queued', 'sent', 'retrying', 'failed']);
 export type DeliveryStatus = z.infer<typeof deliveryStatus>;
 
 export const deliveryEndpoints = defineEndpoints({

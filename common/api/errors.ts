@@ -21,7 +21,7 @@ export const errorCatalog = {
 };
 export type ErrorCode = keyof typeof errorCatalog;
 
-export const errorDetails = z
+const errorDetails = z
   .object({
     fields: z.record(z.string(), problem),
     lockedUntil: z.iso.datetime(),

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 /** What can be wrong with one field. The app words each in both languages. */
-export const problemCode = z.enum([
+const problemCode = z.enum([
   'required',
   'invalid',
   'too_short',

@@ -43,7 +43,7 @@ export const brand = brandCopy.extend({
 });
 export type Brand = z.infer<typeof brand>;
 
-export const brandStore = store
+const brandStore = store
   .pick({id: true, centerId: true, unitCode: true, name: true})
   .extend({centerName: z.string(), linked: z.boolean()});
 export type BrandStore = z.infer<typeof brandStore>;

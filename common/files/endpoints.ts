@@ -8,7 +8,7 @@ import {
 } from '../api/endpoint';
 
 /** Decides a file's size limit and what its content must be. */
-export const fileKind = z.enum(['photo', 'plan', 'pdf', 'import']);
+const fileKind = z.enum(['photo', 'plan', 'pdf', 'import']);
 export type FileKind = z.infer<typeof fileKind>;
 
 const FILES_ROOT = `${API_ROOT}/files/`;

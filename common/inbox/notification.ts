@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {notificationTopic} from '../accounts/models';
 
 /** The record that opens when a notification is tapped. */
-export const recordLink = z.object({
+const recordLink = z.object({
   type: z.enum(['lease', 'invoice', 'request', 'brand', 'thread']),
   id: z.uuid(),
 });

@@ -1,7 +1,7 @@
 import {addDays} from '@sanh/common/rules/dates';
 import {operator, tenants} from '@sanh/server/accounts/tables';
 import {centers} from '@sanh/server/directory/tables';
-import {ensureUnit} from '@sanh/server/directory/units';
+import {ensureUnit} from '@sanh/server/directory/units/ensureUnit';
 import {leases} from '@sanh/server/leases/tables';
 import sharp from 'sharp';
 import {addUser} from './actors';

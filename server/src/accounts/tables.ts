@@ -15,7 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {bytes, idList, instant, primaryId} from '../platform/database/columns';
-import {folded} from './textSearch';
+import {folded} from '../platform/database/textSearch';
 
 /** How a contract names one of its parties. */
 const legalEntity = {

@@ -1,8 +1,8 @@
 import {eq, sql, type Column, type SQL} from 'drizzle-orm';
 import {NIL} from 'uuid';
-import type {Viewer} from './context';
+import type {Context, Viewer} from './context';
 import {isAnyOf} from './database/columns';
-import {ApiError} from './errors';
+import {ApiError, found} from './errors';
 
 /** Whose a private record is. Without a tenant it is for management alone. */
 export interface Ownership<Id = string> {
@@ -52,6 +52,16 @@ export function canSee(viewer: Scoped, record: Ownership): boolean {
 
 export function requireScope(viewer: Scoped, record: Ownership): void {
   if (!canSee(viewer, record)) throw new ApiError('not_found');
+}
+
+/** The first row, if the caller may see it. The operator's systems see all. */
+export function foundInScope<Row extends Ownership>(
+  {viewer}: Context,
+  rows: readonly Row[],
+): Row {
+  const row = found(rows);
+  if (viewer) requireScope(viewer, row);
+  return row;
 }
 
 /** For use cases that only tenants may call. */

@@ -3,7 +3,7 @@ import {occupancyOf} from '@sanh/common/dashboard/models';
 import {invoiceEndpoints} from '@sanh/common/fees/endpoints';
 import {addDays} from '@sanh/common/rules/dates';
 import {floors, stores} from '@sanh/server/directory/tables';
-import {ensureUnit} from '@sanh/server/directory/units';
+import {ensureUnit} from '@sanh/server/directory/units/ensureUnit';
 import {beforeEach, expect, test} from 'vitest';
 import {addInvoice, addPayment} from '../../support/fees';
 import {addLease, addMall} from '../../support/records';

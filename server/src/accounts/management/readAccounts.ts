@@ -15,13 +15,13 @@ import {
   readPage,
   type Window,
 } from '../../platform/database/paging';
+import {hasWords} from '../../platform/database/textSearch';
 import {found} from '../../platform/errors';
 import {lockouts} from '../limits/tables';
 import {accountLinks} from '../links/tables';
 import {presentUser} from '../profile';
 import {tenants, users, type UserRow} from '../tables';
 import {tenantIdsIn} from '../tenants/tenantScope';
-import {hasWords} from '../textSearch';
 
 interface AccountRow {
   user: UserRow;

@@ -13,9 +13,9 @@ import {
   readPage,
   type Window,
 } from '../../platform/database/paging';
+import {hasWords} from '../../platform/database/textSearch';
 import {found} from '../../platform/errors';
 import {tenants, users} from '../tables';
-import {hasWords} from '../textSearch';
 import {managesTenant, tenantIdsIn, tenantInScope} from './tenantScope';
 
 function selectTenants(

@@ -10,7 +10,7 @@ import {editDirectory} from '../editDirectory';
 import {publish} from '../publish';
 import {asTaken} from '../refusals';
 import {stores} from '../tables';
-import {ensureUnit} from '../units';
+import {ensureUnit} from '../units/ensureUnit';
 import {checkStore} from './checkStore';
 import {getStore} from './readStores';
 

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import {markChanged} from '../../platform/changes';
 import type {Transaction} from '../../platform/database/transaction';
 import {announce} from '../../platform/liveEvents';
-import {foundInScope} from '../foundInScope';
+import {foundInScope} from '../../platform/scope';
 import {invoices, type InvoiceRow} from '../tables';
 
 /** Comes first in every change to an invoice or to its payments. */

@@ -2,7 +2,7 @@ import type {Invoice} from '@sanh/common/fees/models';
 import {eq, sql} from 'drizzle-orm';
 import {today, type Context} from '../../platform/context';
 import {prepared} from '../../platform/database/connection';
-import {foundInScope} from '../foundInScope';
+import {foundInScope} from '../../platform/scope';
 import {invoices} from '../tables';
 import {presentInvoice, selectInvoices} from './presentInvoice';
 

@@ -10,7 +10,7 @@ import {audit} from '../../platform/audit';
 import type {Context} from '../../platform/context';
 import {transact, type Transaction} from '../../platform/database/transaction';
 import {ApiError, fieldError, found} from '../../platform/errors';
-import {foundInScope} from '../foundInScope';
+import {foundInScope} from '../../platform/scope';
 import {invoices, type InvoiceRow} from '../tables';
 import {publishInvoice} from './changeInvoice';
 import {getInvoice} from './getInvoice';

@@ -3,7 +3,7 @@ import {eq, getTableColumns} from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
 import type {Context} from '../../platform/context';
 import type {Database} from '../../platform/database/connection';
-import {foundInScope} from '../foundInScope';
+import {foundInScope} from '../../platform/scope';
 import {invoiceNumber} from '../invoices/presentInvoice';
 import {invoices, payments, type PaymentRow} from '../tables';
 

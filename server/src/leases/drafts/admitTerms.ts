@@ -2,7 +2,7 @@ import type {LeaseTerms} from '@sanh/common/leases/terms';
 import {eq} from 'drizzle-orm';
 import {findTenant} from '../../accounts/tenants/readTenants';
 import {centers} from '../../directory/tables';
-import {ensureUnit} from '../../directory/units';
+import {ensureUnit} from '../../directory/units/ensureUnit';
 import {fieldError} from '../../platform/errors';
 import {requirePrintable} from '../../platform/printable';
 import {requireScope} from '../../platform/scope';

@@ -14,7 +14,6 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import {tenants} from '../../accounts/tables';
-import {containing, hasWords} from '../../accounts/textSearch';
 import {centers} from '../../directory/tables';
 import {today, type UserContext} from '../../platform/context';
 import {isAmong} from '../../platform/database/columns';
@@ -24,6 +23,7 @@ import {
   readPage,
   type Window,
 } from '../../platform/database/paging';
+import {containing, hasWords} from '../../platform/database/textSearch';
 import {awaitsSignatureOf, isVisibleTo} from '../conditions';
 import {isCurrent, isSigned} from '../leasePeriod';
 import {leases} from '../tables';

@@ -1,5 +1,5 @@
-import type {Transaction} from '../platform/database/transaction';
-import {units} from './tables';
+import type {Transaction} from '../../platform/database/transaction';
+import {units} from '../tables';
 
 /** A unit exists from the moment that a store or a lease names it. */
 export async function ensureUnit(
