@@ -177,8 +177,7 @@ export const directory = {
     center_in_use:
       'This center has leases, requests or other records, so it cannot be removed.',
     floor_in_use: 'Move or remove the stores on this floor first.',
-    unit_in_use:
-      'A store, lease or request uses this unit, so it cannot be removed.',
+    unit_in_use: 'A store or lease uses this unit, so it cannot be removed.',
     category_in_use: 'Stores, brands or subcategories still use this category.',
     import_not_ready:
       'These files have not passed the check. Choose them again.',

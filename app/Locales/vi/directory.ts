@@ -180,7 +180,7 @@ export const directory: typeof en = {
       'Trung tâm này đã có hợp đồng, yêu cầu hoặc hồ sơ khác nên không thể xóa.',
     floor_in_use: 'Hãy chuyển hoặc xóa các cửa hàng ở tầng này trước.',
     unit_in_use:
-      'Mặt bằng này đang gắn với cửa hàng, hợp đồng hoặc yêu cầu nên không thể xóa.',
+      'Mặt bằng này đang gắn với cửa hàng hoặc hợp đồng nên không thể xóa.',
     category_in_use:
       'Vẫn còn cửa hàng, thương hiệu hoặc ngành hàng con thuộc ngành hàng này.',
     import_not_ready: 'Các tệp này chưa qua bước kiểm tra. Hãy chọn lại tệp.',
