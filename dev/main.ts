@@ -65,6 +65,14 @@ await runCommand(async () => {
   console.log(
     `\nSảnh is ready.\n  App and test logins  ${previewUrl}\n  API                  ${serverUrl}/api/v1\n`,
   );
+  if (accounts.length === 0) {
+    const key = process.env.ENCRYPTION_KEY
+      ? ''
+      : `ENCRYPTION_KEY=${ENCRYPTION_KEY} `;
+    console.log(
+      `To invite the first executive:\n  DATABASE_URL='${DATABASE_URL}' ${key}PUBLIC_URL=${previewUrl} SMTP_URL=${world.mail.url} MAIL_FROM=dev@sanh.example npm run executive -- you@sanh.example "Your Name"\n`,
+    );
+  }
 
   await stopRequested();
   await Promise.all([preview.close(), finance.stop(), server.stop()]);

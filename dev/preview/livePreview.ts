@@ -1,4 +1,10 @@
-import {createServer, type Plugin, type ViteDevServer} from 'vite';
+import {
+  createLogger,
+  createServer,
+  type Logger,
+  type Plugin,
+  type ViteDevServer,
+} from 'vite';
 import {PANEL_STATE_PATH, type PanelState} from './panel/PanelState';
 import {inFrontOf, viteConfig} from './viteConfig';
 
@@ -15,6 +21,17 @@ function panelStatePlugin(panelState: () => PanelState): Plugin {
   };
 }
 
+/** A tab that closes resets its live connection, which Vite would report as an error. */
+function calmLogger(): Logger {
+  const logger = createLogger('warn', {allowClearScreen: false});
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) logger.error(message, options);
+    },
+  };
+}
+
 /** The app and the dev panel, reloaded as their source changes. */
 export async function startLivePreview(
   serverUrl: string,
@@ -27,6 +44,7 @@ export async function startLivePreview(
       ...inFrontOf(serverUrl, port),
       warmup: {clientFiles: ['./phone.ts']},
     },
+    customLogger: calmLogger(),
     plugins: [panelStatePlugin(panelState)],
   });
   return preview.listen();
