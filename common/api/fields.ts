@@ -87,8 +87,15 @@ export const date = z.iso
   .date('invalid_date')
   .refine(value => PLAUSIBLE_YEAR.test(value), asProblem('invalid_date'));
 
-export const instant = z.iso
-  .datetime({offset: true, error: 'invalid_date'})
+/** With its offset. Java, for one, leaves out seconds that are zero. */
+export const instant = z
+  .union(
+    [
+      z.iso.datetime({offset: true}),
+      z.iso.datetime({offset: true, precision: -1}),
+    ],
+    'invalid_date',
+  )
   .refine(value => PLAUSIBLE_YEAR.test(value), asProblem('invalid_date'));
 
 export const vnd = z.number().min(0).max(MAX_VND).int('invalid_amount');
