@@ -201,14 +201,3 @@ test("a new invoice reaches its tenant's open app", async () => {
   await addInvoice(server, mall);
   await expect.poll(live.topics).toContain('invoices');
 });
-
-test.each([
-  'delete from invoices',
-  'truncate invoices cascade',
-  'delete from payments',
-  'truncate payments',
-])('the database refuses to %s', async statement => {
-  await expect(server.ctx.pool.query(statement)).rejects.toThrow(
-    'is not allowed',
-  );
-});

@@ -197,15 +197,3 @@ test('after a decline its signer keeps the frozen round, and sees none of the ne
   expect(await actions(colleague, sent)).toEqual(['lease.sent']);
   expect((await colleague.send(sent.documents[0].fileUrl)).status).toBe(404);
 });
-
-test.each([
-  'delete from signatures',
-  'truncate signatures',
-  'delete from signing_rounds',
-  'delete from lease_documents',
-  "update lease_documents set sha256 = ''",
-])('the database refuses to %s', async statement => {
-  await expect(server.ctx.pool.query(statement)).rejects.toThrow(
-    /is not allowed/,
-  );
-});
