@@ -26,7 +26,7 @@ export function createLiveChannel(
   const stale = createSignal<readonly Topic[]>();
   let registered = false;
   let failures = 0;
-  let socket: WebSocket | undefined;
+  let hangUp: (() => void) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function setTimer(action: () => void, delay: number): void {
@@ -37,18 +37,23 @@ export function createLiveChannel(
   function hear(message: string): void {
     // An event that only a newer server knows is passed over.
     const event = liveEvent.safeParse(JSON.parse(message)).data;
-    failures = 0;
+    // A connection that drops right after its greeting has still failed.
     if (event?.type === 'ready') stale.emit(topic.options);
+    else failures = 0;
     if (event?.type === 'changed') stale.emit([event.topic]);
     if (event?.type === 'notified') notified.emit(event.notification);
   }
 
   /** Rejects when the connection ends. */
-  function listen(accessToken: string): Promise<never> {
+  function listen(accessToken: string): Promise<void> {
+    // The channel may have been left while its token was being renewed.
+    if (!registered) return Promise.resolve();
     return new Promise((_, reject) => {
       const opened = openSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
       const end = (closeCode?: number): void => {
         opened.onmessage = null;
+        // Android ignores the closing of a socket that is still connecting.
+        opened.onopen = () => opened.close();
         opened.close();
         reject(
           new CallFailed({
@@ -59,7 +64,7 @@ export function createLiveChannel(
           }),
         );
       };
-      socket = opened;
+      hangUp = end;
       setTimer(end, SILENCE_LIMIT);
       opened.onopen = () => opened.send(accessToken);
       opened.onclose = ({code}) => end(code);
@@ -86,7 +91,7 @@ export function createLiveChannel(
       return () => {
         registered = false;
         clearTimeout(timer);
-        socket?.close();
+        hangUp?.();
       };
     },
   };
