@@ -39,3 +39,8 @@ export function isOutage({code, status = 0}: Failure): boolean {
     GATEWAY_STATUSES.includes(status)
   );
 }
+
+/** True when the record is gone, or is no longer this user's to see. */
+export function isWithheld({code}: Failure): boolean {
+  return code === 'not_found' || code === 'forbidden';
+}

@@ -1,7 +1,7 @@
 import type {BaseQueryApi, BaseQueryFn} from '@reduxjs/toolkit/query';
 import type {Endpoint} from '@sanh/common/api/endpoint';
 import {wireRequest} from '@sanh/common/api/request';
-import {isOutage, toFailure, type Failure} from '../Models/Failure';
+import {isOutage, isWithheld, toFailure, type Failure} from '../Models/Failure';
 import type {Services} from '../Services/Services';
 import type {SavedAnswers} from '../Services/Session/savedAnswers';
 import {
@@ -73,7 +73,7 @@ async function read(
     void Promise.allSettled([
       answers.save({path, data: outcome.data, savedAt}),
     ]);
-  } else if (['not_found', 'forbidden'].includes(outcome.error.code)) {
+  } else if (isWithheld(outcome.error)) {
     await answers.forget(path);
   }
   return outcome;

@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {Services} from '../Services/Services';
 import {connectionSlice} from './connectionSlice';
+import {dropWithheld} from './dropWithheld';
 import {preferencesSlice} from './preferencesSlice';
 import {serverApi} from './serverApi';
 import {sessionSlice} from './sessionSlice';
@@ -40,6 +41,6 @@ export function createAppStore(services: Services): AppStore {
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverApi.middleware),
+      }).concat(serverApi.middleware, dropWithheld),
   });
 }

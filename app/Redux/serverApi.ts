@@ -14,6 +14,8 @@ import {callServer} from './callServer';
 export const serverApi = createApi({
   baseQuery: callServer,
   tagTypes: topic.options,
+  // By default, one slow download or upload would hold back every refetch.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
