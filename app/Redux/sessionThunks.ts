@@ -32,7 +32,9 @@ function resumeSession(): AppThunk {
 
 /** Whatever cannot be read leaves the app at its sign-in screen, never stuck. */
 export function launch(): AppThunk {
-  return async (dispatch, _, {device}) => {
+  return async (dispatch, getState, {device, session}) => {
+    // Android mounts the app anew for each activity, over the same store.
+    if (getState().session.launched) return session?.lockIfIdle();
     await Promise.allSettled([
       dispatch(loadPreferences()),
       dispatch(resumeSession()),

@@ -1,5 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 import type {KeyValueStorage, SecureStore} from '../../Models/Device';
+import {inTurn} from './inTurn';
 
 const PREFIX = 'vn.sanh.app.';
 const SWEPT = 'keychainSwept';
@@ -29,7 +30,7 @@ export function createSecureStore(marks: KeyValueStorage): SecureStore {
     return PREFIX + key;
   }
 
-  return {
+  return inTurn({
     async get(key) {
       const service = await serviceOf(key);
       const item = await Keychain.getGenericPassword({service});
@@ -48,5 +49,5 @@ export function createSecureStore(marks: KeyValueStorage): SecureStore {
     async remove(key) {
       await Keychain.resetGenericPassword({service: await serviceOf(key)});
     },
-  };
+  });
 }

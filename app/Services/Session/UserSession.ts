@@ -40,6 +40,7 @@ export class UserSession {
   readonly client: UserClient;
   readonly outbox: Outbox;
   private over = false;
+  private unsaved = false;
   private reportedTouchAt = 0;
 
   static async open(
@@ -79,13 +80,17 @@ export class UserSession {
     return this.over;
   }
 
+  /** A locked iPhone refuses the write, so `reportTouch` makes it again. */
   async save(changes: Partial<SavedSignIn>): Promise<void> {
     if (this.over) return;
     this.signIn = {...this.signIn, ...changes};
-    await this.world.device.secureStore.set(
-      keystoreKey(this.world),
-      JSON.stringify(this.signIn),
-    );
+    const [write] = await Promise.allSettled([
+      this.world.device.secureStore.set(
+        keystoreKey(this.world),
+        JSON.stringify(this.signIn),
+      ),
+    ]);
+    this.unsaved = write.status === 'rejected';
   }
 
   /** Timers sleep while the phone does, so a touch may come too late to count. */
@@ -104,8 +109,9 @@ export class UserSession {
   /** Tells the keystore and the server of the latest touch, if they do not know it. */
   async reportTouch(): Promise<void> {
     const {lastTouchAt} = this.signIn;
-    if (this.over || lastTouchAt === this.reportedTouchAt) return;
-    await this.save({});
+    const touched = lastTouchAt !== this.reportedTouchAt;
+    if (touched || this.unsaved) await this.save({});
+    if (this.over || !touched) return;
     await this.client.call(sessionEndpoints.reportActivity, {
       idleMs: Math.max(0, this.idleMs()),
     });

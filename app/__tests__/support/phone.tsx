@@ -49,8 +49,14 @@ export function createPhone() {
     openChannel: createPollingChannel,
   };
 
+  let App;
+
   async function launch() {
-    const App = createApp(world);
+    App = createApp(world);
+    await mount();
+  }
+
+  async function mount() {
     render(
       <SafeAreaProvider initialMetrics={metrics}>
         <App />
@@ -89,6 +95,12 @@ export function createPhone() {
       await wait(0);
       stored.forEach((value, key) => device.storage.entries.set(key, value));
       await launch();
+    },
+
+    /** What Android does when it makes a new activity in a running app. */
+    async remount() {
+      screen.unmount();
+      await mount();
     },
 
     async setOffline(offline) {
