@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 import type {FileShelf} from '../../Models/Device';
 import {clearDownloads, download} from './downloads';
 import {pickDocument} from './pickDocument';
-import {erase, fileUrlOf, keep, pathOf} from './sandbox';
+import {erase, fileUrlOf, keep, pathOf, sizeOf} from './sandbox';
 
 export const files: FileShelf = {
   pick: pickDocument,
@@ -11,9 +11,10 @@ export const files: FileShelf = {
   download,
   clearDownloads,
 
-  appendTo(form, {uri, name, mimeType}) {
+  async appendTo(form, {uri, name, mimeType}) {
+    // Rejects for a lost file, which `fetch` would report as a lost network.
+    await sizeOf(uri);
     form.append('file', {uri, name, type: mimeType});
-    return Promise.resolve();
   },
 
   async share(file) {

@@ -2,15 +2,17 @@ import {Linking} from 'react-native';
 import type {Links} from '../../Models/Device';
 
 export function createLinks(): Links {
-  // The system reports the link that launched the app for as long as it runs.
-  let launchReported = false;
+  // The system repeats the link that launched the app. Android can launch it
+  // again, with another link, while this code is still running.
+  let launchLink: string | undefined;
 
   return {
     subscribe(listener) {
-      if (!launchReported) {
-        void Linking.getInitialURL().then(url => url && listener(url));
-      }
-      launchReported = true;
+      void Linking.getInitialURL().then(url => {
+        if (!url || url === launchLink) return;
+        launchLink = url;
+        listener(url);
+      });
       const subscription = Linking.addEventListener('url', ({url}) =>
         listener(url),
       );

@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -15,6 +16,12 @@ const NO_EXTRA_ROTATION = 0;
 const INTO_CACHE = null;
 /** A photo's metadata tells where it was taken. */
 const KEEP_METADATA = false;
+
+/**
+ * On iOS the library answers while the gallery is still sliding away, and tells
+ * no one when it has gone. A sheet closed beneath it by then stays on screen.
+ */
+const GALLERY_EXIT_MS = Platform.OS === 'ios' ? 700 : 0;
 
 async function fileOf(asset: Asset): Promise<LocalFile> {
   if (!asset.uri) throw new Error('The picker returned a photo with no file');
@@ -50,6 +57,7 @@ async function chooseFromGallery(limit: number): Promise<Asked<LocalFile[]>> {
     selectionLimit: limit,
     assetRepresentationMode: 'compatible',
   });
+  await new Promise<void>(resolve => setTimeout(resolve, GALLERY_EXIT_MS));
   // An Android without the photo picker opens Files, which knows no limit.
   return answerOf({...response, assets: response.assets?.slice(0, limit)});
 }
