@@ -3,7 +3,6 @@ import {eq} from 'drizzle-orm';
 import {notify} from '../inbox/notifications/notify';
 import type {UserContext} from '../platform/context';
 import type {Transaction} from '../platform/database/transaction';
-import {handlersOf} from '../requests/handlers';
 import {requests} from '../requests/tables';
 import {getThread} from './readThreads';
 import type {ThreadRow} from './tables';
@@ -23,7 +22,7 @@ export async function notifyOtherSide(
   const fromTenant = tx.viewer.role === 'tenant';
   const sender = fromTenant ? tenantName : centerName;
   const otherSide = fromTenant
-    ? await handlersOf(tx, {centerId, ...request})
+    ? {staffOfCenter: centerId, inCharge: request?.assigneeId}
     : {usersOfTenant: tenantId};
 
   await notify(tx, otherSide, {

@@ -37,6 +37,14 @@ export async function selectMessages(
   }));
 }
 
+export function ownMessages(
+  ctx: UserContext,
+  localId: string,
+): Promise<Message[]> {
+  const own = only(eq(messages.senderId, ctx.viewer.id));
+  return selectMessages(ctx, narrow(own, eq(messages.localId, localId)));
+}
+
 export async function listMessages(
   ctx: UserContext,
   {id, ...page}: PageRequest & {id: string},

@@ -1,14 +1,13 @@
 import type {Message, NewMessage} from '@sanh/common/messages/endpoints';
 import {and, eq} from 'drizzle-orm';
 import type {UserContext} from '../platform/context';
-import {narrow, only} from '../platform/database/paging';
 import {transact} from '../platform/database/transaction';
 import {fieldError, found} from '../platform/errors';
 import {attachFile} from '../platform/files/fileStore';
 import {announce} from '../platform/liveEvents';
 import {inScope} from '../platform/scope';
 import {notifyOtherSide} from './notifyOtherSide';
-import {selectMessages} from './readMessages';
+import {ownMessages} from './readMessages';
 import {messages, threads} from './tables';
 
 export function sendMessage(
@@ -17,8 +16,9 @@ export function sendMessage(
 ): Promise<Message> {
   return transact(ctx, async tx => {
     const {db, viewer} = tx;
-    if (!content.body && !content.attachmentUrl)
+    if (!content.body && !content.attachmentUrl) {
       throw fieldError('body', 'required');
+    }
     const thread = found(
       await db
         .select()
@@ -53,12 +53,6 @@ export function sendMessage(
       await notifyOtherSide(tx, thread);
     }
 
-    const own = only(eq(messages.senderId, viewer.id));
-    return found(
-      await selectMessages(
-        tx,
-        narrow(own, eq(messages.localId, content.localId)),
-      ),
-    );
+    return found(await ownMessages(tx, content.localId));
   });
 }

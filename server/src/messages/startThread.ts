@@ -6,6 +6,7 @@ import type {UserContext} from '../platform/context';
 import {transact} from '../platform/database/transaction';
 import {found} from '../platform/errors';
 import {requireScope} from '../platform/scope';
+import {ownMessages} from './readMessages';
 import {sendMessage} from './sendMessage';
 import {threads} from './tables';
 
@@ -18,6 +19,10 @@ export function startThread(
   }: CheckedInputOf<typeof threadEndpoints.start>,
 ): Promise<Message> {
   return transact(ctx, async tx => {
+    // A repeat is answered even if the tenant has since left the center.
+    const [earlier] = await ownMessages(tx, message.localId);
+    if (earlier) return earlier;
+
     requireScope(tx.viewer, {centerId, tenantId});
     await requireTenantIn(tx, tenantId, centerId);
 

@@ -2,7 +2,6 @@ import type {User} from '@sanh/common/accounts/models';
 import type {Page} from '@sanh/common/api/paging';
 import {and, arrayContains, desc, eq, isNull, or} from 'drizzle-orm';
 import {users} from '../accounts/tables';
-import type {Recipients} from '../inbox/notifications/notify';
 import type {Context, UserContext} from '../platform/context';
 import {getRequest} from './readRequests';
 
@@ -35,15 +34,4 @@ export async function listAssignees(
 ): Promise<Page<Handler>> {
   const {centerId} = await getRequest(ctx, input);
   return {items: await possibleHandlers(ctx, centerId), nextCursor: null};
-}
-
-/** The assignee or, if there is none or they have left the center, all its staff. */
-export async function handlersOf(
-  ctx: Context,
-  {centerId, assigneeId}: {centerId: string; assigneeId?: string | null},
-): Promise<Recipients> {
-  const assignee = (await possibleHandlers(ctx, centerId)).find(
-    ({id}) => id === assigneeId,
-  );
-  return assignee ? {userIds: [assignee.id]} : {staffOfCenter: centerId};
 }

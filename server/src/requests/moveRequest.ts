@@ -34,10 +34,12 @@ function moveRequest(
       .from(requests)
       .where(isThis)
       .for('update');
-    const move = await decide(await getRequest(tx, {id}), tx);
+    const request = await getRequest(tx, {id});
+    const move = await decide(request, tx);
     if (!move) throw new ApiError('wrong_request_status');
 
     const {status, assigneeId, ...event} = move;
+    if (assigneeId === request.assigneeId) return request;
     await tx.db
       .update(requests)
       .set({status, assigneeId, updatedAt: tx.clock.now()})

@@ -1,9 +1,9 @@
 import type {Bilingual} from '@sanh/common/accounts/models';
 import type {RequestEvent, TenantRequest} from '@sanh/common/requests/models';
 import {excerpt} from '@sanh/common/rules/text';
-import {notify, type Recipients} from '../inbox/notifications/notify';
+import {notify} from '../inbox/notifications/notify';
+import type {Recipients} from '../inbox/notifications/recipients';
 import type {Transaction} from '../platform/database/transaction';
-import {handlersOf} from './handlers';
 
 /** What each side is told of an event. */
 const headlines: Record<
@@ -47,5 +47,8 @@ export async function notifyOfRequest(
     });
   }
   await tell({usersOfTenant: request.tenantId}, headlines[event].tenant);
-  await tell(await handlersOf(tx, request), headlines[event].handlers);
+  await tell(
+    {staffOfCenter: request.centerId, inCharge: request.assigneeId},
+    headlines[event].handlers,
+  );
 }

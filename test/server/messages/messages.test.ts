@@ -1,3 +1,4 @@
+import {tenantEndpoints} from '@sanh/common/accounts/tenantEndpoints';
 import {inboxEndpoints} from '@sanh/common/inbox/endpoints';
 import {threadEndpoints as api} from '@sanh/common/messages/endpoints';
 import {expect, test} from 'vitest';
@@ -103,4 +104,15 @@ test('the thread between a tenant and a center is found by the two', async () =>
     {id: threadId},
   ]);
   expect(await between(mall.center, other.tenant)).toEqual([]);
+});
+
+test('a first message that arrived is not refused when it is retried after its tenant left', async () => {
+  const mall = await addMall(server);
+  const first = await addDirectMessage(mall, {localId: 'once'});
+  await mall.executive.call(tenantEndpoints.update, {
+    ...mall.tenant,
+    centerIds: [],
+  });
+  expect(await addDirectMessage(mall, {localId: 'once'})).toEqual(first);
+  await expect(addDirectMessage(mall)).rejects.toMatchObject({status: 404});
 });

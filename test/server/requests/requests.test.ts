@@ -85,6 +85,18 @@ test('a request goes from submitted to closed, and its timeline shows who did wh
   ).toMatchObject([{id: open.id}]);
 });
 
+test('an assignment that is sent again is recorded and told once', async () => {
+  const mall = await addMall(server);
+  const assigned = await handledRequest(mall);
+  expect(
+    await mall.staff.call(api.assign, {
+      id: assigned.id,
+      assigneeId: mall.staff.id,
+    }),
+  ).toEqual(assigned);
+  expect(await notificationTitles(mall.tenantUser)).toHaveLength(1);
+});
+
 test('no step can be skipped, and only an unassigned request can be rejected', async () => {
   const mall = await addMall(server);
   const {staff} = mall;

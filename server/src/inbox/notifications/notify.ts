@@ -10,8 +10,6 @@ import {announce, broadcast} from '../../platform/liveEvents';
 import {findRecipients, type Recipients} from './recipients';
 import {notifications} from './tables';
 
-export type {Recipients};
-
 export type NotificationText = Bilingual<{title: string; body: string}>;
 
 interface NewNotification {

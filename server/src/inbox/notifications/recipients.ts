@@ -6,7 +6,7 @@ import {canSee, type Ownership} from '../../platform/scope';
 
 export type Recipients =
   /** Named some time ago, so only those who still have the record in scope. */
-  | {userIds: readonly string[]; seeing?: Ownership}
+  | {userIds: readonly string[]; seeing: Ownership}
   | {usersOfTenant: string}
   /** Only the one in charge, for as long as the center is theirs. */
   | {staffOfCenter: string; inCharge?: string | null};
@@ -35,7 +35,7 @@ async function membersOf(ctx: Context, group: Recipients): Promise<UserRow[]> {
   }
   if ('userIds' in group) {
     const named = await enabledUsers(ctx, isAnyOf(users.id, group.userIds));
-    return named.filter(user => !group.seeing || canSee(user, group.seeing));
+    return named.filter(user => canSee(user, group.seeing));
   }
   const {staffOfCenter: centerId, inCharge} = group;
   const named = inCharge
