@@ -6,10 +6,7 @@ import {requireSession, type Services} from '../Services';
 
 export const {useDirectorySyncQuery} = serverApi.injectEndpoints({
   endpoints: build => ({
-    /**
-     * Starts a sync whenever the topic goes stale. It does not wait for it, as a
-     * pending query would hold back the refetching of every other topic.
-     */
+    /** Starts a sync whenever the topic goes stale. `directory.status` follows it. */
     directorySync: build.query<null, void>({
       queryFn(_, api) {
         void (api.extra as Services).directory.sync(async cursor => {
