@@ -33,15 +33,18 @@ export interface StoreLocation {
   hasOwnHours: boolean;
 }
 
-/** A row is found when one of its locations meets every condition given. */
+/**
+ * A row is found when one of its locations meets every condition given. The
+ * verdicts are kept with the object, so make a new one when they may change.
+ */
 export interface SearchFilter {
-  centerId?: string;
-  floorId?: string;
+  readonly centerId?: string;
+  readonly floorId?: string;
   /** Includes the categories below it. */
-  categoryId?: string;
-  isService?: boolean;
+  readonly categoryId?: string;
+  readonly isService?: boolean;
   /** For what the index does not know, such as "open now". Asked last. */
-  accepts?: (location: StoreLocation) => boolean;
+  readonly accepts?: (location: StoreLocation) => boolean;
 }
 
 /** A row of results: one distinct name, so a chain is one hit. */
@@ -58,8 +61,11 @@ export interface SearchHit {
 }
 
 export interface Correction {
-  /** `keyboard` is a foreign word that a Telex keyboard put accents on. */
-  kind: 'typo' | 'telex' | 'vni' | 'keyboard';
+  /**
+   * `keyboard` is a foreign word that a Telex keyboard put accents on, and
+   * `shortened` is the query without its last words.
+   */
+  kind: 'typo' | 'telex' | 'vni' | 'keyboard' | 'shortened';
   /** What was searched for instead, ready to show: `trà sữa`. */
   text: string;
 }

@@ -4,34 +4,19 @@ import {findMatches} from './Find/findMatches';
 import {Shortlist, type Match} from './Find/Shortlist';
 import type {SearchIndex} from './Format/layout';
 import type {SearchFilter, SearchHit, SearchResult} from './models';
-import {locationsOf, rowTest, type RowTest} from './Results/locations';
+import {browse} from './Results/browse';
+import {locationsOf, rowTest} from './Results/locations';
 
 function toHit(index: SearchIndex, {row, evidence}: Match): SearchHit {
   const {words, category, unit} = evidence;
   const hit: SearchHit = {
-    name: index.names.at(row),
+    name: index.nameOf(row),
     row,
     words,
   };
   if (category !== undefined) hit.categoryId = index.categoryIds.at(category);
   if (unit !== undefined) hit.unitCode = index.unitCodes.at(unit);
   return hit;
-}
-
-function browse(
-  index: SearchIndex,
-  limit: number,
-  passes?: RowTest,
-): SearchHit[] {
-  const {alphabetical, names} = index;
-  const hits: SearchHit[] = [];
-  for (let at = 0; at < alphabetical.length && hits.length < limit; at++) {
-    const row = alphabetical.at(at);
-    if (!passes || passes(row)) {
-      hits.push({name: names.at(row), row, words: []});
-    }
-  }
-  return hits;
 }
 
 /**

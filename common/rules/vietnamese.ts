@@ -16,7 +16,7 @@ export const TONES =
   Accent.grave | Accent.hook | Accent.tilde | Accent.acute | Accent.dot;
 
 /** A character taken apart: `Ở` is `o` with a horn and a hook. */
-interface Letter {
+export interface Letter {
   /** Empty for a combining mark. */
   base: string;
   accents: number;
@@ -35,6 +35,10 @@ const ACCENT_OF_MARK: Record<string, number> = {
   '\u031b': Accent.horn,
   '\u0306': Accent.breve,
 };
+
+const MARK_OF_ACCENT = new Map(
+  Object.entries(ACCENT_OF_MARK).map(([mark, accent]) => [accent, mark]),
+);
 
 /** Đ, and the Icelandic and African letters whose capitals look the same. */
 const STROKED_D = 'đðɖ';
@@ -101,6 +105,7 @@ const SYLLABLE_PARTS = /^(qu|gi(?=[aeou])|[^aeiouy]*)([aeiouy]*)(.*)$/;
 
 /** Writes accents on a folded syllable, each where it belongs. */
 export function withAccents(syllable: string, accents: number): string {
+  if (accents === 0) return syllable.normalize('NFC');
   const [, onset = '', plain = '', coda = ''] =
     SYLLABLE_PARTS.exec(syllable) ?? [];
   let vowels = plain;
@@ -116,9 +121,7 @@ export function withAccents(syllable: string, accents: number): string {
   const toneEnd =
     vowels.search(/[^a-z][a-z]*$/) + 1 ||
     (coda ? vowels.length : Math.max(1, vowels.length - 1));
-  const tone = Object.keys(ACCENT_OF_MARK).find(
-    mark => ACCENT_OF_MARK[mark] === (accents & TONES),
-  );
+  const tone = MARK_OF_ACCENT.get(accents & TONES);
   return [
     accents & Accent.stroke ? onset.replace('d', 'đ') : onset,
     vowels.slice(0, toneEnd),
@@ -134,7 +137,7 @@ const ENDS_IN_I_OR_Y = /^(?:[hklmstv]|qu)y$/;
 
 /** Mỹ and Mĩ, or Quý and Quí, are one word. Takes a folded syllable. */
 export function spellWithI(syllable: string): string {
-  return syllable.length <= 3 && ENDS_IN_I_OR_Y.test(syllable)
+  return syllable[syllable.length - 1] === 'y' && ENDS_IN_I_OR_Y.test(syllable)
     ? `${syllable.slice(0, -1)}i`
     : syllable;
 }

@@ -30,6 +30,17 @@ it.each([
   expect(namesFor('', filter)).toEqual(names);
 });
 
+it('asks a filter about a store once, however many keys are typed', () => {
+  let asked = 0;
+  const filter = {accepts: () => ++asked < 0};
+  expect(namesFor('nik', filter)).toEqual([]);
+  const askedAtFirst = asked;
+  expect(namesFor('nike', filter)).toEqual([]);
+  expect(askedAtFirst).toBeGreaterThan(0);
+  expect(asked).toBe(askedAtFirst);
+  expect(namesFor('nike', {...filter, accepts: () => true})).toEqual(['Nike']);
+});
+
 it('filters before it applies the limit', () => {
   expect(namesFor('fashion', {centerId: 'west'}, 1)).toEqual(['Nike']);
 });

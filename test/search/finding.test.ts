@@ -57,6 +57,8 @@ describe('the first result', () => {
     ['dong ho hao binh', 'Đồng Hồ Hoà Bình', 'typo', 'dong ho hoa binh'],
     ['đồng hồ hoà bìhn', 'Đồng Hồ Hoà Bình', 'typo', 'đồng hồ hòa bình'],
     ['restrom', 'Nhà vệ sinh nữ', 'typo', 'restroom'],
+    ['pizza hut tầng 3', 'Pizza Hut', 'shortened', 'pizza hut'],
+    ['wc ở đâu', 'Nhà vệ sinh nữ', 'shortened', 'wc'],
     ['sámung', 'Samsung', 'keyboard', 'samsung'],
     ['stábuck', 'Starbucks', 'keyboard', 'starbucks'],
     ['ưátón', 'Watsons', 'keyboard', 'watsons'],
@@ -107,6 +109,8 @@ describe('the whole list', () => {
     ['vuhepike', []],
     ['kbgpdw qyzypu', []],
     ['?!', []],
+    ['ooooooo', []],
+    ['house qyzypu', []],
     ['constructor __proto__', []],
   ])('for %j is %j', (query, names) => {
     expect(namesFor(query)).toEqual(names);

@@ -2,22 +2,18 @@ import {compareVietnamese} from '@sanh/common/rules/vietnamese';
 import {restoreIndex, writeIndex, type SearchIndex} from '../Format/layout';
 import type {IndexSource} from '../models';
 import {lineagesOf, readPhrases} from './categories';
-import {flatten, placesOf} from './grouping';
-import {buildLocations} from './locations';
-import {finish, forEach, sortByKey, type Steps} from './steps';
-import {readStores, type Row} from './stores';
-import {buildWordTable, createVocabulary} from './vocabulary';
+import {listByInitial} from './initials';
+import {flatten} from './lists';
+import {buildLocations, listRows} from './locations';
+import {sortByKey} from './sortByKey';
+import {finish, type Steps} from './steps';
+import {readStores} from './stores';
+import {buildWordTable, createVocabulary, listChunkWords} from './vocabulary';
 
-function byName(a: {name: string}, b: {name: string}): number {
-  return compareVietnamese(a.name, b.name);
-}
-
-function* alphabeticalOrder(rows: Row[]): Steps<number[]> {
-  const keyed: {key: string; name: string; row: number}[] = [];
-  yield* forEach(rows, ({alphabetKey: key, name}, row) =>
-    keyed.push({key, name, row}),
-  );
-  return (yield* sortByKey(keyed, byName)).map(({row}) => row);
+function numbered<Item extends {place: number}>(sorted: Item[]): Item[] {
+  let place = 0;
+  for (const item of sorted) item.place = place++;
+  return sorted;
 }
 
 /** The order of the source's records makes no difference to any answer. */
@@ -31,13 +27,14 @@ export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
   const lineages = lineagesOf(categories);
 
   const vocabulary = createVocabulary();
-  const phrases = yield* readPhrases(categories, vocabulary);
   const stores = yield* readStores(
     source.stores,
     floorIds,
     categoryIds,
     vocabulary,
   );
+  const chunkTexts = vocabulary.chunks.map(chunk => chunk.text);
+  const phrases = yield* readPhrases(categories, vocabulary);
   const categoriesByProfile = stores.profiles.map(
     profile => profile.categories,
   );
@@ -45,35 +42,47 @@ export function* buildIndexInSteps(source: IndexSource): Steps<SearchIndex> {
     Array.from(new Set(own.flatMap(category => lineages[category] ?? []))),
   );
 
-  const rows = yield* sortByKey(stores.rows, byName);
-  const units = yield* sortByKey(stores.units, byName);
-  const words = yield* sortByKey(vocabulary.words);
-  const wordPlaces = placesOf(words);
-  const locations = yield* buildLocations(stores.columns, {
-    rowPlaces: placesOf(rows),
-    unitPlaces: placesOf(units),
-    listingsByProfile,
-    categoryCount: categories.length,
-  });
+  const rows = yield* sortByKey(stores.rows, (a, b) =>
+    compareVietnamese(a.name, b.name),
+  );
+  const units = numbered(
+    yield* sortByKey(stores.units, (a, b) => compareVietnamese(a.code, b.code)),
+  );
+  const words = numbered(yield* sortByKey(vocabulary.words));
+  const locations = yield* buildLocations({...stores, rows});
+  const nameWords = yield* buildWordTable(rows, words);
+  const phraseWords = yield* buildWordTable(phrases, words);
 
   const saved = yield* writeIndex({
     ...locations,
-    words: {texts: words.map(word => word.key)},
-    keys: {texts: rows.map(row => row.key)},
-    names: {texts: rows.map(row => row.name)},
-    nameWords: yield* buildWordTable(rows, wordPlaces),
-    alphabetical: yield* alphabeticalOrder(rows),
-    unitKeys: {texts: units.map(unit => unit.key)},
-    unitCodes: {texts: units.map(unit => unit.name)},
+    ...(yield* listRows(
+      locations,
+      units,
+      listingsByProfile,
+      categories.length,
+    )),
+    wordsByChunk: yield* listChunkWords(vocabulary),
+    chunkAccents: new Int32Array(vocabulary.accents),
+    chunkTexts,
+    words: words.map(word => word.key),
+    keys: rows.map(row => row.key),
+    chunksByRow: nameWords.chunks,
+    rowsByWord: nameWords.users,
+    rowsByInitial: yield* listByInitial(rows),
+    unitKeys: units.map(unit => unit.key),
+    unitCodes: units.map(unit => unit.code),
     categoriesByProfile: flatten(categoriesByProfile),
     listingsByProfile: flatten(listingsByProfile),
-    profileTraits: stores.profiles.map(profile => profile.traits),
-    phraseWords: yield* buildWordTable(phrases, wordPlaces),
-    phraseCategories: phrases.map(phrase => phrase.category),
-    categoryIds: {texts: categoryIds},
-    centerIds: {texts: centers.map(center => center.id)},
-    floorIds: {texts: floorIds},
-    floorCenters: centers.flatMap(({floors}, at) => floors.map(() => at)),
+    profileTraits: Int32Array.from(stores.profiles, ({traits}) => traits),
+    chunksByPhrase: phraseWords.chunks,
+    phrasesByWord: phraseWords.users,
+    phraseCategories: Int32Array.from(phrases, ({category}) => category),
+    categoryIds,
+    centerIds: centers.map(center => center.id),
+    floorIds,
+    floorCenters: new Int32Array(
+      centers.flatMap(({floors}, at) => floors.map(() => at)),
+    ),
   });
   const index = restoreIndex(saved);
   if (!index) throw new Error('The search index does not match its layout.');

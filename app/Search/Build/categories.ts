@@ -1,8 +1,9 @@
 import type {Category} from '@sanh/common/directory/models';
 import type {Steps} from './steps';
-import type {SplitText, Vocabulary} from './vocabulary';
+import type {Chunk, Vocabulary} from './vocabulary';
 
-interface Phrase extends SplitText {
+interface Phrase {
+  chunks: Chunk[];
   category: number;
 }
 
@@ -32,8 +33,10 @@ export function* readPhrases(
   const byLength: Phrase[][] = [];
   function add(texts: string[], category: number): void {
     texts.forEach(text => {
-      const {chunks, wordCount} = vocabulary.read(text);
-      (byLength[wordCount] ??= []).push({category, chunks, wordCount});
+      const chunks = vocabulary.read(text);
+      let wordCount = 0;
+      for (const {words} of chunks) wordCount += words.length;
+      (byLength[wordCount] ??= []).push({category, chunks});
     });
   }
   names.forEach(add);

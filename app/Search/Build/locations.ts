@@ -1,94 +1,61 @@
 import type {IndexData} from '../Format/layout';
-import {flatten, groupPositions, pick} from './grouping';
-import {inSlices, NUMBERS_PER_STEP, type Steps} from './steps';
-import type {StoreColumns} from './stores';
+import {allot, append, flattenGaps, grow, type Growing} from './lists';
+import {inSlices, ITEMS_PER_STEP, type Steps} from './steps';
+import type {Stores} from './stores';
 
-interface Catalog {
-  rowPlaces: Int32Array;
-  unitPlaces: Int32Array;
-  listingsByProfile: number[][];
-  categoryCount: number;
-}
+const FLOORS_PER_STEP = 100;
 
-type LocationColumns = Pick<
+type Locations = Pick<
   IndexData,
-  | 'floorsByRow'
-  | 'locationUnits'
-  | 'locationProfiles'
-  | 'rowGapsByUnit'
-  | 'rowGapsByCategory'
+  'floorsByRow' | 'locationUnits' | 'locationProfiles'
 >;
 
-/** Takes each location's row and profile, in order of row. */
-function* gapsByCategory(
-  rows: Int32Array,
-  profiles: Int32Array,
-  {listingsByProfile, categoryCount}: Catalog,
-): Steps<number[][]> {
-  const lists = Array.from({length: categoryCount}, (): number[] => []);
-  const lastRows = new Int32Array(categoryCount);
-  let row = -1;
-  let profile = -1;
-  function addRow(category: number): void {
-    const list = lists[category] ?? [];
-    const gap = row - (lastRows[category] ?? 0);
-    if (gap > 0 || list.length === 0) list.push(gap);
-    lastRows[category] = row;
-  }
-  yield* inSlices(rows.length, NUMBERS_PER_STEP, (start, end) => {
-    for (let at = start; at < end; at++) {
-      if (rows[at] === row && profiles[at] === profile) continue;
-      row = rows[at] ?? 0;
-      profile = profiles[at] ?? 0;
-      listingsByProfile[profile]?.forEach(addRow);
+/** Orders the stores by row, then floor. Takes the rows and units sorted. */
+export function* buildLocations({rows, byFloor}: Stores): Steps<Locations> {
+  const floorsByRow = allot(rows);
+  const locationUnits = new Int32Array(floorsByRow.values.length);
+  const locationProfiles = new Int32Array(floorsByRow.values.length);
+  yield* inSlices(byFloor.length, FLOORS_PER_STEP, (start, end) => {
+    for (let floor = start; floor < end; floor++) {
+      for (const {row, unit, profile} of byFloor[floor] ?? []) {
+        locationUnits[row.next] = unit.place;
+        locationProfiles[row.next] = profile.serial;
+        append(floorsByRow, row, floor);
+      }
     }
   });
-  return lists;
+  return {floorsByRow, locationUnits, locationProfiles};
 }
 
-/** By location: how far its row is from the last one with the same unit. */
-function* gapsWithinUnits(
-  rows: Int32Array,
-  units: Int32Array,
-  unitCount: number,
-): Steps<Int32Array> {
-  const lastRows = new Int32Array(unitCount);
-  const gaps = new Int32Array(rows.length);
-  yield* inSlices(rows.length, NUMBERS_PER_STEP, (start, end) => {
-    for (let at = start; at < end; at++) {
-      const row = rows[at] ?? 0;
-      const unit = units[at] ?? 0;
-      gaps[at] = row - (lastRows[unit] ?? 0);
-      lastRows[unit] = row;
-    }
-  });
-  return gaps;
-}
-
-/** Puts the stores in order of row, and lists the rows by unit and category. */
-export function* buildLocations(
-  stores: StoreColumns,
-  catalog: Catalog,
-): Steps<LocationColumns> {
-  const {rowPlaces, unitPlaces} = catalog;
-  const storeRows = yield* pick(rowPlaces, stores.rows);
-  const {starts, positions} = yield* groupPositions(
-    storeRows,
-    rowPlaces.length,
+export function* listRows(
+  {floorsByRow: {starts}, locationUnits, locationProfiles}: Locations,
+  units: Stores['units'],
+  listingsByProfile: number[][],
+  categoryCount: number,
+): Steps<Pick<IndexData, 'rowsByUnit' | 'rowsByCategory'>> {
+  const rowsByUnit = allot(units);
+  const categories = Array.from({length: categoryCount}, (): Growing => ({
+    gaps: [],
+    last: 0,
+  }));
+  const listings = listingsByProfile.map(listing =>
+    listing.flatMap(category => categories[category] ?? []),
   );
-  const rows = yield* pick(storeRows, positions);
-  const units = yield* pick(unitPlaces, yield* pick(stores.units, positions));
-  const profiles = yield* pick(stores.profiles, positions);
-  const gaps = yield* gapsWithinUnits(rows, units, unitPlaces.length);
-  const byUnit = yield* groupPositions(units, unitPlaces.length);
+
+  yield* inSlices(starts.length - 1, ITEMS_PER_STEP, (first, last) => {
+    for (let row = first, at = starts[first] ?? 0; row < last; row++) {
+      for (let listed = -1, end = starts[row + 1] ?? 0; at < end; at++) {
+        const unit = units[locationUnits[at] ?? 0];
+        if (unit) append(rowsByUnit, unit, row);
+        const profile = locationProfiles[at] ?? 0;
+        if (profile === listed) continue;
+        for (const category of listings[profile] ?? []) grow(category, row);
+        listed = profile;
+      }
+    }
+  });
   return {
-    floorsByRow: {starts, values: yield* pick(stores.floors, positions)},
-    locationUnits: units,
-    locationProfiles: profiles,
-    rowGapsByUnit: {
-      starts: byUnit.starts,
-      values: yield* pick(gaps, byUnit.positions),
-    },
-    rowGapsByCategory: flatten(yield* gapsByCategory(rows, profiles, catalog)),
+    rowsByUnit,
+    rowsByCategory: flattenGaps(categories),
   };
 }

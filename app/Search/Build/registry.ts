@@ -5,16 +5,11 @@ export function registry<Value>(
   made: Value[];
   get: (key: string) => Value;
 } {
-  const byKey = new Map<string, Value>();
+  // On Hermes, an object finds a short text twice as fast as a Map does.
+  const byKey = Object.create(null) as Record<string, Value | undefined>;
   const made: Value[] = [];
-  function get(key: string): Value {
-    let value = byKey.get(key);
-    if (value === undefined) {
-      value = make(key, made.length);
-      byKey.set(key, value);
-      made.push(value);
-    }
-    return value;
-  }
-  return {made, get};
+  return {
+    made,
+    get: key => (byKey[key] ??= made[made.length] = make(key, made.length)),
+  };
 }

@@ -1,28 +1,36 @@
 import {Trait} from '../Format/layout';
 import type {IndexSource} from '../models';
 import {joinLetters, splitWords} from '../Query/words';
+import type {Owner} from './lists';
 import {registry} from './registry';
-import {forEach, type Steps} from './steps';
-import type {SplitText, Vocabulary} from './vocabulary';
+import {inBatches, type Steps} from './steps';
+import type {Chunk, Vocabulary} from './vocabulary';
 
-/** By store: its floor, and the serial numbers of what it shares with others. */
-export type StoreColumns = Record<
-  'rows' | 'floors' | 'units' | 'profiles',
-  Int32Array
->;
-
-export interface Row extends SplitText {
-  serial: number;
-  name: string;
+export interface Row extends Owner {
   key: string;
-  alphabetKey: string;
+  name: string;
+  chunks: Chunk[];
 }
 
-interface SharedByStores {
+export interface Unit extends Owner {
+  key: string;
+  /** Its number, once the units are sorted. */
+  place: number;
+  code: string;
+}
+
+interface Profile {
+  serial: number;
+  traits: number;
+  categories: number[];
+}
+
+/** What stores share, and the stores of each floor in those terms. */
+export interface Stores {
   rows: Row[];
-  units: {serial: number; key: string; name: string}[];
-  profiles: {traits: number; categories: number[]}[];
-  columns: StoreColumns;
+  units: Unit[];
+  profiles: Profile[];
+  byFloor: {row: Row; unit: Unit; profile: Profile}[][];
 }
 
 /** Finds the distinct names, units and profiles. Skips stores with no floor. */
@@ -31,25 +39,19 @@ export function* readStores(
   floorIds: string[],
   categoryIds: string[],
   vocabulary: Vocabulary,
-): Steps<SharedByStores> {
-  const floorPositions = new Map(floorIds.map((id, at) => [id, at]));
+): Steps<Stores> {
+  const byFloor: Stores['byFloor'] = floorIds.map(() => []);
+  const floors = new Map(floorIds.map((id, at) => [id, byFloor[at]]));
   const categoryPositions = new Map(categoryIds.map((id, at) => [id, at]));
-  const rows = registry((name, serial): Row => {
-    const {chunks, wordCount} = vocabulary.read(name);
-    let key = '';
-    let alphabetKey = '';
-    for (const chunk of chunks) {
-      key += chunk.letters;
-      alphabetKey += chunk.alphabetKey + ' ';
-    }
-    return {serial, name, key, alphabetKey, chunks, wordCount};
+  const rows = registry((name): Row => {
+    const chunks = vocabulary.read(name);
+    return {key: joinLetters(chunks), name, chunks, next: 0, last: 0};
   });
-  const units = registry((name, serial) => ({
-    serial,
-    key: joinLetters(splitWords(name)),
-    name,
-  }));
-  const profiles = registry((key, serial) => {
+  const units = registry((code): Unit => {
+    const key = joinLetters(splitWords(code));
+    return {key, place: 0, next: 0, last: 0, code};
+  });
+  const profiles = registry((key, serial): Profile => {
     const [ids = '', traits = 0] = key.split(';');
     const categories = ids
       .split(',')
@@ -57,34 +59,22 @@ export function* readStores(
     return {serial, traits: Number(traits), categories};
   });
 
-  const rowOf = new Int32Array(stores.length);
-  const floorOf = new Int32Array(stores.length);
-  const unitOf = new Int32Array(stores.length);
-  const profileOf = new Int32Array(stores.length);
-  let count = 0;
-  yield* forEach(stores, store => {
-    const floor = floorPositions.get(store.floorId);
-    if (floor === undefined) return;
-    const traits =
-      (store.isService ? Trait.service : 0) |
-      (store.hours?.length ? Trait.ownHours : 0);
-    rowOf[count] = rows.get(store.name).serial;
-    floorOf[count] = floor;
-    unitOf[count] = units.get(store.unitCode).serial;
-    const own = store.categoryIds;
-    const ids = (own.length === 1 && own[0]) || own.join();
-    profileOf[count++] = profiles.get(traits ? `${ids};${traits}` : ids).serial;
+  yield* inBatches(stores, batch => {
+    for (const store of batch) {
+      const floor = floors.get(store.floorId);
+      if (!floor) continue;
+      const traits =
+        (store.isService ? Trait.service : 0) |
+        (store.hours?.length ? Trait.ownHours : 0);
+      const own = store.categoryIds;
+      const ids = (own.length === 1 && own[0]) || own.join();
+      const profile = profiles.get(traits ? `${ids};${traits}` : ids);
+      const row = rows.get(store.name);
+      const unit = units.get(store.unitCode);
+      row.next++;
+      unit.next++;
+      floor[floor.length] = {row, unit, profile};
+    }
   });
-
-  return {
-    rows: rows.made,
-    units: units.made,
-    profiles: profiles.made,
-    columns: {
-      rows: rowOf.subarray(0, count),
-      floors: floorOf,
-      units: unitOf,
-      profiles: profileOf,
-    },
-  };
+  return {rows: rows.made, units: units.made, profiles: profiles.made, byFloor};
 }

@@ -1,77 +1,98 @@
-import {alphabetKey} from '@sanh/common/rules/vietnamese';
-import type {IndexData} from '../Format/layout';
-import {joinLetters, splitWords} from '../Query/words';
-import {groupPositions, pick} from './grouping';
+import type {FlatLists} from '../Format/lists';
+import {splitWords} from '../Query/words';
+import {allot, append, type Owner} from './lists';
 import {registry} from './registry';
-import {forEach, type Steps} from './steps';
+import {inBatches, type Steps} from './steps';
 
-/** What lies between two spaces of a name or phrase: most often, one word. */
-interface Chunk {
-  words: {serial: number; accents: number}[];
-  letters: string;
-  alphabetKey: string;
+export interface IndexedWord extends Owner {
+  key: string;
+  /** Its number, once the words are sorted. */
+  place: number;
 }
 
-export interface SplitText {
-  chunks: Chunk[];
-  wordCount: number;
+/** What lies between two spaces of a name or phrase: most often, one word. */
+export interface Chunk {
+  serial: number;
+  text: string;
+  words: IndexedWord[];
+  letters: string;
 }
 
 export interface Vocabulary {
-  words: {key: string; serial: number}[];
-  /** Splits a text, and adds the words that are new. */
-  read: (text: string) => SplitText;
+  words: IndexedWord[];
+  chunks: Chunk[];
+  /** Of each word of each chunk, in order. */
+  accents: number[];
+  /** Splits a text, and adds the chunks and words that are new. */
+  read: (text: string) => Chunk[];
 }
 
 export function createVocabulary(): Vocabulary {
-  const known = registry((key, serial) => ({key, serial}));
+  const accents: number[] = [];
+  const known = registry(key => ({key, place: 0, next: 0, last: 0}));
   // Names repeat the same few syllables, so each is taken apart only once.
-  const seen = registry((text): Chunk => {
-    const words = splitWords(text);
-    return {
-      words: words.map(({key, accents}) => ({
-        serial: known.get(key).serial,
-        accents,
-      })),
-      letters: joinLetters(words),
-      alphabetKey: alphabetKey(text),
-    };
+  const seen = registry((text, serial): Chunk => {
+    let words: IndexedWord[] | undefined;
+    let letters = '';
+    for (const word of splitWords(text)) {
+      const indexed = known.get(word.key);
+      words = words ? [...words, indexed] : [indexed];
+      accents[accents.length] = word.accents;
+      letters += word.letters;
+    }
+    return {serial, text, words: words ?? [], letters};
   });
-
-  function read(text: string): SplitText {
-    const chunks = text.split(' ').map(seen.get);
-    let wordCount = 0;
-    for (const chunk of chunks) wordCount += chunk.words.length;
-    return {chunks, wordCount};
-  }
-
-  return {words: known.made, read};
+  return {
+    words: known.made,
+    chunks: seen.made,
+    accents,
+    read: text => text.split(' ').map(seen.get),
+  };
 }
 
-export function* buildWordTable(
-  texts: SplitText[],
-  wordPlaces: Int32Array,
-): Steps<IndexData['nameWords']> {
-  const total = texts.reduce((sum, text) => sum + text.wordCount, 0);
-  const starts = new Int32Array(texts.length + 1);
-  const words = new Int32Array(total);
-  const accents = new Int32Array(total);
-  const owners = new Int32Array(total);
+export function* listChunkWords({
+  chunks,
+  accents,
+}: Vocabulary): Steps<FlatLists> {
+  const starts = new Int32Array(chunks.length + 1);
+  const values = new Int32Array(accents.length);
   let next = 0;
-  yield* forEach(texts, ({chunks}, owner) => {
-    for (const chunk of chunks) {
-      for (const word of chunk.words) {
-        words[next] = wordPlaces[word.serial] ?? 0;
-        accents[next] = word.accents;
-        owners[next++] = owner;
-      }
+  yield* inBatches(chunks, batch => {
+    for (const {serial, words} of batch) {
+      for (const word of words) values[next++] = word.place;
+      starts[serial + 1] = next;
     }
-    starts[owner + 1] = next;
   });
-  const uses = yield* groupPositions(words, wordPlaces.length);
-  return {
-    words: {starts, values: words},
-    accents,
-    users: {starts: uses.starts, values: yield* pick(owners, uses.positions)},
-  };
+  return {starts, values};
+}
+
+/** Each text's chunks, and each of the sorted words' texts. */
+export function* buildWordTable(
+  texts: {chunks: Chunk[]}[],
+  words: IndexedWord[],
+): Steps<{chunks: FlatLists; users: FlatLists}> {
+  for (const word of words) word.next = word.last = 0;
+  let total = 0;
+  yield* inBatches(texts, batch => {
+    for (const {chunks} of batch) {
+      total += chunks.length;
+      for (const chunk of chunks) for (const word of chunk.words) word.next++;
+    }
+  });
+
+  const users = allot(words);
+  const starts = new Int32Array(texts.length + 1);
+  const values = new Int32Array(total);
+  let text = 0;
+  let next = 0;
+  yield* inBatches(texts, batch => {
+    for (const {chunks} of batch) {
+      for (const chunk of chunks) {
+        values[next++] = chunk.serial;
+        for (const word of chunk.words) append(users, word, text);
+      }
+      starts[++text] = next;
+    }
+  });
+  return {chunks: {starts, values}, users};
 }

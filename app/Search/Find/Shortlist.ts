@@ -1,4 +1,3 @@
-import type {Lists} from '../Format/lists';
 import type {Reading} from '../Query/terms';
 import type {RowTest} from '../Results/locations';
 import {NO_MATCH, Penalty} from './ranks';
@@ -36,13 +35,18 @@ export class Shortlist {
     private readonly passes: RowTest | undefined,
   ) {}
 
+  /** Whether a row that ranks `best` or worse is worth ranking at all. */
+  wants(row: number, best: number): boolean {
+    return !this.passes || best + this.handicap < this.best || this.passes(row);
+  }
+
   offer(row: number, offered: number, evidence: Evidence): void {
     if (offered >= this.bar) return;
     const rank = offered + this.handicap;
     if (rank < this.best) this.best = rank;
+    if (this.passes && !this.passes(row, evidence.unit)) return;
     const earlier = this.byRow.get(row);
     if (earlier && earlier.rank <= rank) return;
-    if (this.passes && !this.passes(row, evidence.unit)) return;
 
     if (earlier) {
       const group = this.groupOf(earlier.rank);
@@ -54,12 +58,9 @@ export class Shortlist {
     if (this.byRow.size >= this.limit) this.setBar();
   }
 
-  /** Offers one list of a column that keeps rows as the gaps between them. */
-  offerAll(gaps: Lists, list: number, rank: number, evidence: Evidence): void {
-    const end = gaps.start(list + 1);
-    let row = 0;
-    for (let at = gaps.start(list); at < end && rank < this.bar; at++) {
-      row += gaps.values.at(at);
+  offerAll(rows: readonly number[], rank: number, evidence: Evidence): void {
+    for (const row of rows) {
+      if (rank >= this.bar) return;
       this.offer(row, rank, evidence);
     }
   }
@@ -76,7 +77,14 @@ export class Shortlist {
   }
 
   matches(): Match[] {
-    return this.groups.flatMap(group => group.matches).slice(0, this.limit);
+    const best: Match[] = [];
+    for (const {matches} of this.groups) {
+      for (const match of matches) {
+        if (best.length >= this.limit) return best;
+        best[best.length] = match;
+      }
+    }
+    return best;
   }
 
   private groupOf(rank: number): Match[] {

@@ -1,5 +1,4 @@
-import type {WordTable} from '../Format/layout';
-import {firstAbove} from '../Format/numbers';
+import type {WordTable} from '../Format/assemble';
 import {NONE} from '../Format/texts';
 import type {Term} from '../Query/terms';
 
@@ -10,15 +9,12 @@ export function countUsers({users}: WordTable, {start, end}: Term): number {
 
 /** Whether a text has the term, apart from one use of a word that is taken. */
 function hasWord(
-  {words}: WordTable,
+  {wordsOf}: WordTable,
   text: number,
   {start, end}: Term,
   taken: number,
 ): boolean {
-  const wordAt = words.values.at;
-  const last = words.start(text + 1);
-  for (let at = words.start(text); at < last; at++) {
-    const word = wordAt(at);
+  for (const {word} of wordsOf(text)) {
     if (word < start || word >= end) continue;
     if (word !== taken) return true;
     taken = NONE;
@@ -56,14 +52,12 @@ export function visitCandidates(
   }
   if (!rarest) return;
 
-  const {start, values} = table.users;
   const taken = rarest.isWhole ? rarest.start : NONE;
-  const end = start(rarest.end);
-  let at = start(rarest.start);
-  if (from > 0) at = firstAbove(values, from - 1, at, end);
-  for (; at < end; at++) {
-    const text = values.at(at);
-    if (nextRarest && !hasWord(table, text, nextRarest, taken)) continue;
-    if (!visit(text)) return;
+  for (let word = rarest.start; word < rarest.end; word++) {
+    for (const text of table.users.at(word)) {
+      if (text < from) continue;
+      if (nextRarest && !hasWord(table, text, nextRarest, taken)) continue;
+      if (!visit(text)) return;
+    }
   }
 }

@@ -30,7 +30,7 @@ export function findByCategory({index, reading, list}: Attempt): void {
       const rank = tier + penaltyOf(fit);
       if (rank < (offered.get(category) ?? list.bar)) {
         offered.set(category, rank);
-        list.offerAll(index.rowGapsByCategory, category, rank, {
+        list.offerAll(index.rowsByCategory.at(category), rank, {
           reading,
           words: [],
           category,

@@ -1,7 +1,13 @@
 import type {SearchIndex} from '../Format/layout';
 import {readMangled} from '../Query/mangled';
 import {readRawKeys} from '../Query/rawKeys';
-import {asWhole, isTelling, toReading, type Reading} from '../Query/terms';
+import {
+  asWhole,
+  isKnown,
+  isTelling,
+  toReading,
+  type Reading,
+} from '../Query/terms';
 import {readTypos} from '../Query/typos';
 import {readSingular, readUnjoined, withoutAmpersands} from '../Query/variants';
 import {splitWords} from '../Query/words';
@@ -16,6 +22,7 @@ import {findByUnit} from './units';
 
 /** A query of more words is pasted text, and is only looked for as a name. */
 const MOST_TYPED_WORDS = 16;
+const MOST_DROPPED_WORDS = 2;
 
 function retry({index, list, text}: Attempt, reading: Reading): Attempt {
   return {index, list, text, reading};
@@ -108,6 +115,21 @@ function findEveryWay(attempt: Attempt): void {
   findSingularCategories(attempt);
 }
 
+/** `kfc tầng 3` or `wc ở đâu`: a name or a category, and then something else. */
+function findShortened(attempt: Attempt): void {
+  const {index, list, reading} = attempt;
+  for (let dropped = 1; dropped <= MOST_DROPPED_WORDS; dropped++) {
+    const terms = reading.terms.slice(0, -dropped);
+    if (list.best !== NO_MATCH || terms.length === 0) return;
+    if (!terms.every(isKnown)) continue;
+    const shorter = retry(attempt, toReading(index, terms, 'shortened'));
+    list.withCorrection(Tier.reorderedName, () => findByName(shorter));
+    list.withCorrection(Tier.startsWithBeginning, () =>
+      findByCategory(shorter),
+    );
+  }
+}
+
 export function findMatches(
   index: SearchIndex,
   text: string,
@@ -121,4 +143,5 @@ export function findMatches(
   if (list.best === NO_MATCH && isJustBegun(attempt.reading)) {
     findEveryWay(retry(attempt, toReading(index, terms.slice(0, -1))));
   }
+  if (list.best === NO_MATCH) findShortened(attempt);
 }

@@ -18,11 +18,8 @@ function respacedPenalty(
   reading: Reading,
 ): number {
   if (!reading.hasAccents) return 0;
-  const {start} = nameWords.words;
   let written = 0;
-  for (let at = start(row), end = start(row + 1); at < end; at++) {
-    written |= nameWords.accents.at(at);
-  }
+  for (const {accents} of nameWords.wordsOf(row)) written |= accents;
   const typed = reading.terms.reduce((all, term) => all | term.accents, 0);
   return beginningPenalty(typed, written);
 }
@@ -39,7 +36,7 @@ function findWholeNames(
     row++
   ) {
     let rank = rankWords(index.nameWords, row, terms, hasAccents);
-    if (index.names.at(row) === text) rank = Tier.nameAsTyped;
+    if (index.nameOf(row) === text) rank = Tier.nameAsTyped;
     else if (rank === NO_MATCH) {
       rank = Tier.respacedName + respacedPenalty(index, row, reading);
     }
@@ -60,6 +57,7 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
 
   function offerBegun(row: number): boolean {
     if (row >= begun.end) return false;
+    if (!list.wants(row, Tier.startsWithWords)) return true;
     const penalty = leadingPenalty(index.nameWords, row, terms, hasAccents);
     if (penalty === NO_MATCH) offerAnywhere(row);
     else list.offer(row, Tier.startsWithWords + penalty, evidence);
@@ -67,7 +65,7 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
   }
 
   function offerOther(row: number): boolean {
-    if (isWithin(begun, row)) return true;
+    if (isWithin(begun, row) || !list.wants(row, bestOther)) return true;
     offerAnywhere(row);
     return bestOther < list.bar;
   }
@@ -86,6 +84,7 @@ function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
   const evidence = {reading, words: reading.words};
   for (let row = begun.start; row < begun.end; row++) {
     if (Tier.startsWithBeginning >= list.bar) return;
+    if (!list.wants(row, Tier.startsWithBeginning)) continue;
     const penalty = leadingPenalty(index.nameWords, row, typing, hasAccents);
     if (penalty !== NO_MATCH) {
       list.offer(row, Tier.startsWithBeginning + penalty, evidence);
@@ -99,7 +98,8 @@ function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
   }
   if (Tier.hasBeginning >= list.bar) return;
   visitCandidates(index.nameWords, typing, row => {
-    if (isWithin(begun, row)) return true;
+    if (isWithin(begun, row) || !list.wants(row, Tier.hasBeginning))
+      return true;
     list.offer(
       row,
       rankWords(index.nameWords, row, typing, hasAccents),

@@ -1,4 +1,3 @@
-import type {SearchIndex} from '../Format/layout';
 import {isKnown, isTelling, type Term} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {countUsers, visitCandidates} from './candidates';
@@ -31,52 +30,28 @@ function combine(nameRank: number, phraseRank: number): number {
   return penalty + Tier.wholeNameAndCategory;
 }
 
-/** By category: the rank of its phrase that fits best. */
+/** By category: the rank of its phrase that fits best, or else zero. */
 function rankCategories(
   {index, reading}: Attempt,
   {inCategory, isLoose}: Split,
-): Map<number, number> {
-  const ranks = new Map<number, number>();
-  visitCandidates(index.phraseWords, inCategory, phrase => {
-    const category = index.phraseCategories.at(phrase);
-    const earlier = ranks.get(category) ?? NO_MATCH;
-    if (isLoose && isFirm(earlier)) return true;
-    const rank = rankWords(
-      index.phraseWords,
-      phrase,
-      inCategory,
-      reading.hasAccents,
-    );
-    const tier = tierOf(rank);
-    if (rank < earlier && (isLoose || tier === Tier.wholeName)) {
-      ranks.set(category, rank);
+): Int16Array | undefined {
+  const {phraseWords, phraseCategories, categoryIds} = index;
+  let ranks: Int16Array | undefined;
+  visitCandidates(phraseWords, inCategory, phrase => {
+    // Phrases come shortest first, so past a longer one none is matched whole.
+    if (!isLoose && phraseWords.wordsOf(phrase).length > inCategory.length) {
+      return false;
     }
-    return isLoose || tier !== Tier.hasWords;
+    const category = phraseCategories.at(phrase);
+    const earlier = ranks?.[category] || NO_MATCH;
+    if (isLoose && isFirm(earlier)) return true;
+    const rank = rankWords(phraseWords, phrase, inCategory, reading.hasAccents);
+    if (rank < earlier && (isLoose || tierOf(rank) === Tier.wholeName)) {
+      (ranks ??= new Int16Array(categoryIds.length))[category] = rank;
+    }
+    return true;
   });
   return ranks;
-}
-
-/** Visits the categories of a row's stores, and those above them. */
-function visitListings(
-  index: SearchIndex,
-  row: number,
-  visit: (row: number, category: number) => void,
-): void {
-  const {start, values} = index.listingsByProfile;
-  const last = index.floorsByRow.start(row + 1);
-  let previous = -1;
-  for (
-    let location = index.floorsByRow.start(row);
-    location < last;
-    location++
-  ) {
-    const profile = index.locationProfiles.at(location);
-    if (profile === previous) continue;
-    previous = profile;
-    for (let at = start(profile), end = start(profile + 1); at < end; at++) {
-      visit(row, values.at(at));
-    }
-  }
 }
 
 function trySplit(attempt: Attempt, split: Split): void {
@@ -84,7 +59,7 @@ function trySplit(attempt: Attempt, split: Split): void {
   const {inName, isLoose} = split;
   // Whole phrases are quick to rule out. Loose ones wait for a name to match.
   let ranks = isLoose ? undefined : rankCategories(attempt, split);
-  if (ranks?.size === 0) return;
+  if (!isLoose && !ranks) return;
   const best = isLoose
     ? Tier.wordsAndPartOfCategory
     : Tier.wholeNameAndCategory;
@@ -92,19 +67,19 @@ function trySplit(attempt: Attempt, split: Split): void {
   const rankName = (row: number): number =>
     rankWords(index.nameWords, row, inName, reading.hasAccents);
 
-  function offerUnder(row: number, category: number): void {
-    const phraseRank = ranks?.get(category);
-    if (phraseRank === undefined) return;
-    const nameRank = rankName(row);
-    if (nameRank === NO_MATCH) return;
-    list.offer(row, combine(nameRank, phraseRank), {reading, words, category});
-  }
-
   visitCandidates(index.nameWords, inName, row => {
     if (!ranks && rankName(row) === NO_MATCH) return true;
     ranks ??= rankCategories(attempt, split);
-    visitListings(index, row, offerUnder);
-    return ranks.size > 0 && best < list.bar;
+    if (!ranks) return false;
+    for (const category of index.listingsOf(row)) {
+      const phraseRank = ranks[category];
+      if (!phraseRank) continue;
+      const nameRank = rankName(row);
+      if (nameRank === NO_MATCH) break;
+      const rank = combine(nameRank, phraseRank);
+      list.offer(row, rank, {reading, words, category});
+    }
+    return best < list.bar;
   });
 }
 

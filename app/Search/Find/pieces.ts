@@ -9,18 +9,36 @@ const SHORTEST_PIECE = 3;
 /** From here up, a single character is a syllable or a word. */
 const FIRST_IDEOGRAPH = '\u2e80';
 
-/** `mart` for WinMart. Punctuation, such as `%`, is sought as is. */
-export function findInsideNames({index, text, reading, list}: Attempt): void {
-  const {joined} = reading;
-  const byLetters =
-    joined.length >= SHORTEST_PIECE || joined >= FIRST_IDEOGRAPH;
-  if (!byLetters && joined && text.length < SHORTEST_PIECE) return;
-  const {nextWith} = byLetters ? index.keys : index.names;
+/** `%` or `h&m` has too few letters, so it must be in the name as typed. */
+function findAsTyped({index, text, reading, list}: Attempt): void {
+  const {chunkTexts, keys, nameOf} = index;
+  const parts = text.split(' ').filter(Boolean);
+  if (parts.some(part => chunkTexts.nextWith(part, 0) === NONE)) return;
+  const evidence = {reading, words: reading.words};
+  for (let row = 0; row < keys.length && Tier.insideName < list.bar; row++) {
+    if (reading.joined) row = keys.nextWith(reading.joined, row);
+    if (row === NONE) return;
+    if (nameOf(row).includes(text)) list.offer(row, Tier.insideName, evidence);
+  }
+}
+
+function findLetters({index, reading, list}: Attempt): void {
   const evidence = {reading, words: reading.words};
   for (let row = 0; Tier.insideName < list.bar; row++) {
-    row = nextWith(byLetters ? joined : text, row);
+    row = index.keys.nextWith(reading.joined, row);
     if (row === NONE) return;
     list.offer(row, Tier.insideName, evidence);
+  }
+}
+
+/** `mart` for WinMart. */
+export function findInsideNames(attempt: Attempt): void {
+  if (Tier.insideName >= attempt.list.bar) return;
+  const {joined} = attempt.reading;
+  if (joined.length >= SHORTEST_PIECE || joined >= FIRST_IDEOGRAPH) {
+    findLetters(attempt);
+  } else if (!joined || attempt.text.length >= SHORTEST_PIECE) {
+    findAsTyped(attempt);
   }
 }
 

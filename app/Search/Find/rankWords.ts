@@ -1,4 +1,4 @@
-import type {WordTable} from '../Format/layout';
+import type {WordTable} from '../Format/assemble';
 import type {Term} from '../Query/terms';
 import {beginningPenalty, NO_MATCH, Tier, wordPenalty} from './ranks';
 
@@ -12,9 +12,8 @@ export function rankWords(
   terms: Term[],
   hasAccents: boolean,
 ): number {
-  const {start, values} = table.words;
-  const first = start(text);
-  const length = start(text + 1) - first;
+  const words = table.wordsOf(text);
+  const {length} = words;
   if (length < terms.length) return NO_MATCH;
   const count = length < MOST_WORDS ? length : MOST_WORDS;
   let taken = 0;
@@ -25,19 +24,16 @@ export function rankWords(
 
   for (const term of terms) {
     const penaltyFor = term.isWhole ? wordPenalty : beginningPenalty;
+    const {start, end} = term;
     let least = NO_MATCH;
     let chosen = 0;
     // Starting after the previous term's word keeps a run together.
-    for (let step = 1; step <= count && least > 0; step++) {
-      const place = (previous + step) % count;
+    for (let left = count, place = previous; left > 0 && least > 0; left--) {
+      if (++place === count) place = 0;
+      const written = words[place];
+      if (!written || written.word < start || written.word >= end) continue;
       if (taken & (1 << place)) continue;
-      const word = values.at(first + place);
-      if (word < term.start || word >= term.end) continue;
-      const cost = penaltyFor(
-        term.accents,
-        table.accents.at(first + place),
-        hasAccents,
-      );
+      const cost = penaltyFor(term.accents, written.accents, hasAccents);
       if (cost >= least) continue;
       least = cost;
       chosen = place;
@@ -60,19 +56,21 @@ function tierFor(inRun: boolean, allWhole: boolean, noneLeft: boolean): number {
 
 /** The penalty, if the terms are a name's first words. */
 export function leadingPenalty(
-  {words, accents}: WordTable,
+  table: WordTable,
   text: number,
   terms: Term[],
   hasAccents: boolean,
 ): number {
-  let at = words.start(text);
-  if (words.start(text + 1) - at < terms.length) return NO_MATCH;
+  const words = table.wordsOf(text);
+  if (words.length < terms.length) return NO_MATCH;
+  let place = 0;
   let penalty = 0;
   for (const term of terms) {
-    const word = words.values.at(at);
-    if (word < term.start || word >= term.end) return NO_MATCH;
+    const written = words[place++];
+    if (!written || written.word < term.start || written.word >= term.end)
+      return NO_MATCH;
     const penaltyFor = term.isWhole ? wordPenalty : beginningPenalty;
-    const cost = penaltyFor(term.accents, accents.at(at++), hasAccents);
+    const cost = penaltyFor(term.accents, written.accents, hasAccents);
     if (cost > penalty) penalty = cost;
   }
   return penalty;

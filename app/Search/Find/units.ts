@@ -11,6 +11,6 @@ export function findByUnit({index, reading, list}: Attempt): void {
     const isWhole = index.unitKeys.at(unit) === joined;
     const rank = isWhole ? Tier.unit : Tier.unitBeginning;
     if (rank >= list.bar || (!isWhole && !/\d/.test(joined))) return;
-    list.offerAll(index.rowGapsByUnit, unit, rank, {reading, words: [], unit});
+    list.offerAll(index.rowsByUnit.at(unit), rank, {reading, words: [], unit});
   }
 }

@@ -1,7 +1,7 @@
 import {finish, inSlices, NUMBERS_PER_STEP, type Steps} from '../Build/steps';
 
 /** Raise it whenever the layout, or the way text becomes words, changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const SIGNATURE = `sanh-index ${FORMAT_VERSION} `;
 const CHECKSUM_DIGITS = 7;
@@ -50,7 +50,7 @@ export function unseal(saved: string): Section[] | undefined {
   const lengths = saved.slice(CONTENT_START, end - 1).split(',');
   const sections = lengths.map(length => {
     const start = end;
-    end += Math.abs(Number(length));
+    end += Number(length) >>> 0;
     return {saved, start, end};
   });
   return end === saved.length ? sections : undefined;

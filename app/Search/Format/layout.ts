@@ -1,37 +1,43 @@
 import type {Steps} from '../Build/steps';
+import {assemble, type Assembled} from './assemble';
 import {seal, unseal, type Section} from './envelope';
 import {readLists, writeLists, type FlatLists, type Lists} from './lists';
 import {readNumbers, writeNumbers, type Numbers} from './numbers';
-import {readOffsets} from './offsets';
-import {asSorted, type SortedTexts} from './sortedTexts';
 import {readTexts, writeTexts, type Texts} from './texts';
 
 /**
  * Every column of the index, in the order saved. A row is a distinct name, a
  * location is one store of a row, a profile is a set of categories and traits
- * that many stores share, and a phrase is a category's name or keyword.
+ * that many stores share, a phrase is a category's name or keyword, and a
+ * chunk is what lies between two spaces of a name or phrase. A sorted list is
+ * saved as the gaps between its numbers, which take less room.
  */
 const LAYOUT = {
   /** The folded words of all names and categories, sorted. */
-  words: 'sortedTexts',
+  words: 'texts',
+
+  /** By chunk: its words and, alongside, their accents. */
+  wordsByChunk: 'lists',
+  chunkAccents: 'numbers',
+  /** As written. The chunks of names come first, and only they are here. */
+  chunkTexts: 'texts',
 
   /** By row: the folded name without spaces. Rows are sorted by it. */
-  keys: 'sortedTexts',
-  names: 'texts',
-  nameWords: 'wordTable',
-  /** The rows in Vietnamese alphabetical order. */
-  alphabetical: 'numbers',
+  keys: 'texts',
+  chunksByRow: 'lists',
+  rowsByWord: 'sortedLists',
+  /** By first letter, in alphabetical order. */
+  rowsByInitial: 'sortedLists',
 
   /** By row: each location's floor and, alongside, its unit and profile. */
-  floorsByRow: 'lists',
+  floorsByRow: 'sortedLists',
   locationUnits: 'numbers',
   locationProfiles: 'numbers',
 
   /** By unit: the folded code without punctuation. Units are sorted by it. */
-  unitKeys: 'sortedTexts',
+  unitKeys: 'texts',
   unitCodes: 'texts',
-  /** By unit: its rows, each as the gap from the last, which takes less room. */
-  rowGapsByUnit: 'lists',
+  rowsByUnit: 'sortedLists',
 
   /** By profile: its own categories, and those with all that are above them. */
   categoriesByProfile: 'lists',
@@ -39,12 +45,13 @@ const LAYOUT = {
   profileTraits: 'numbers',
 
   /** By phrase, from the shortest; a name goes before a keyword as long. */
-  phraseWords: 'wordTable',
+  chunksByPhrase: 'lists',
   phraseCategories: 'numbers',
+  phrasesByWord: 'sortedLists',
 
   categoryIds: 'texts',
-  /** By category: its rows and those of the categories below it, as gaps. */
-  rowGapsByCategory: 'lists',
+  /** By category: its rows and those of the categories below it. */
+  rowsByCategory: 'sortedLists',
 
   centerIds: 'texts',
   floorIds: 'texts',
@@ -53,50 +60,36 @@ const LAYOUT = {
 
 export const Trait = {service: 1, ownHours: 2} as const;
 
-/** The words of many names or phrases, readable in both directions. */
-export interface WordTable<ListsForm = Lists, NumbersForm = Numbers> {
-  /** By name or phrase: its words and, alongside, their accents. */
-  words: ListsForm;
-  accents: NumbersForm;
-  /** By word: the names or phrases that have it, in ascending order. */
-  users: ListsForm;
-}
-
 type Layout = typeof LAYOUT;
 type ColumnName = keyof Layout;
-type Columns<Forms extends Record<Layout[ColumnName], unknown>> = {
+type InForms<Forms extends Record<Layout[ColumnName], unknown>> = {
   [Name in keyof Layout]: Forms[Layout[Name]];
 };
 
 /** The columns as the build makes them. */
-export type IndexData = Columns<{
-  numbers: ArrayLike<number>;
-  wordTable: WordTable<FlatLists, Int32Array>;
+export type IndexData = InForms<{
+  numbers: Int32Array;
   lists: FlatLists;
-  texts: {texts: readonly string[]};
-  sortedTexts: {texts: readonly string[]};
+  sortedLists: FlatLists;
+  texts: string[];
 }>;
 
 /** The columns as views of the saved string. */
-export type SearchIndex = {readonly saved: string} & Columns<{
+export type Columns = InForms<{
   numbers: Numbers;
-  wordTable: WordTable;
   lists: Lists;
+  sortedLists: Omit<Lists, 'values'>;
   texts: Texts;
-  sortedTexts: SortedTexts;
 }>;
+
+export type SearchIndex = {readonly saved: string} & Columns & Assembled;
 
 const COLUMN_NAMES = Object.keys(LAYOUT) as ColumnName[];
 
 function* writeColumn(column: IndexData[ColumnName]): Steps<string[]> {
-  if ('texts' in column) return yield* writeTexts(column.texts);
+  if (Array.isArray(column)) return yield* writeTexts(column);
   if ('starts' in column) return yield* writeLists(column);
-  if ('length' in column) return [yield* writeNumbers(column)];
-  return [
-    ...(yield* writeLists(column.words)),
-    yield* writeNumbers(column.accents),
-    ...(yield* writeLists(column.users)),
-  ];
+  return [yield* writeNumbers(column)];
 }
 
 export function* writeIndex(data: IndexData): Steps<string> {
@@ -121,18 +114,16 @@ export function restoreIndex(saved: string): SearchIndex | undefined {
   let taken = 0;
   const next = (): Section => sections[taken++] ?? {saved, start: 0, end: 0};
   const numbers = (): Numbers => readNumbers(next());
-  const offsets = (): Numbers => readOffsets(numbers(), numbers());
-  const lists = (): Lists => readLists(offsets(), numbers());
-  const texts = (): Texts => readTexts(offsets(), next());
-  const wordTable = (): WordTable => ({
-    words: lists(),
-    accents: numbers(),
-    users: lists(),
-  });
-  const sortedTexts = (): SortedTexts => asSorted(texts());
-  const read = {numbers, lists, texts, sortedTexts, wordTable};
+  const read = {
+    numbers,
+    lists: () => readLists(numbers(), numbers(), numbers(), 'values'),
+    sortedLists: () => readLists(numbers(), numbers(), numbers(), 'gaps'),
+    texts: () => readTexts(numbers(), numbers(), next()),
+  };
 
-  const index: Record<string, unknown> = {saved};
-  for (const name of COLUMN_NAMES) index[name] = read[LAYOUT[name]]();
-  return taken === sections.length ? (index as SearchIndex) : undefined;
+  const views: Record<string, unknown> = {};
+  for (const name of COLUMN_NAMES) views[name] = read[LAYOUT[name]]();
+  if (taken !== sections.length) return undefined;
+  const columns = views as Columns;
+  return {saved, ...columns, ...assemble(columns)};
 }

@@ -1,39 +1,40 @@
 import type {Steps} from '../Build/steps';
 import {writeNumbers, type Numbers} from './numbers';
-import {writeOffsets} from './offsets';
+import {readOffsets, writeOffsets, type Offsets} from './offsets';
+import {remembered} from './remembered';
 
 /** Lists of numbers, laid end to end in one column. */
-export interface Lists {
+export interface Lists extends Offsets {
+  at: (list: number) => readonly number[];
+  /** The numbers as saved, for reading a list without keeping it. */
   values: Numbers;
-  /** Where a list starts in `values`, and so where the one before it ends. */
-  start: (list: number) => number;
 }
 
 export interface FlatLists {
-  starts: ArrayLike<number>;
-  values: ArrayLike<number>;
+  starts: Int32Array;
+  values: Int32Array;
 }
 
 export function* writeLists({starts, values}: FlatLists): Steps<string[]> {
   return [...(yield* writeOffsets(starts)), yield* writeNumbers(values)];
 }
 
-export function readLists({at}: Numbers, values: Numbers): Lists {
-  const {length} = values;
-  return {
-    values,
-    // Kept within the column, so that no damage can make a loop endless.
-    start: list => {
-      const start = at(list);
-      return start >= 0 && start < length ? start : length;
-    },
-  };
-}
-
-export function listAt({start, values}: Lists, list: number): number[] {
-  const items = [];
-  for (let at = start(list), end = start(list + 1); at < end; at++) {
-    items.push(values.at(at));
-  }
-  return items;
+export function readLists(
+  bases: Numbers,
+  distances: Numbers,
+  values: Numbers,
+  savedAs: 'values' | 'gaps',
+): Lists {
+  const {length, start} = readOffsets(bases, distances, values.length);
+  const areGaps = savedAs === 'gaps';
+  const at = remembered(length, list => {
+    const first = start(list);
+    const count = start(list + 1) - first;
+    const items: number[] = [];
+    for (let item = 0, value = 0; item < count; item++) {
+      items[item] = value = values.at(first + item) + (areGaps ? value : 0);
+    }
+    return items;
+  });
+  return {length, start, at, values};
 }

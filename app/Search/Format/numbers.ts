@@ -4,7 +4,7 @@ import type {Section} from './envelope';
 // A digit is one character between the controls and the surrogates, so it
 // survives UTF-8 and any store that takes text.
 const ZERO = 0x20;
-export const BASE = 0xd800 - ZERO;
+const BASE = 0xd800 - ZERO;
 
 /** A column of whole numbers, one digit each, or two if any needs two. */
 export interface Numbers {
@@ -12,13 +12,32 @@ export interface Numbers {
   at: (position: number) => number;
 }
 
-export function* writeNumbers(
-  values: ArrayLike<number>,
-  width = 1,
-): Steps<string> {
+/** Gives nothing when a value needs two digits. */
+function singleDigits(values: Int32Array): Uint16Array | undefined {
+  const {length} = values;
+  const digits = new Uint16Array(length);
+  for (let at = 0; at < length; at++) {
+    const value = values[at] || 0;
+    if (value >= BASE) return undefined;
+    digits[at] = ZERO + value;
+  }
+  return digits;
+}
+
+function doubleDigits(values: Int32Array): Uint16Array {
+  const digits = new Uint16Array(2 * values.length);
+  values.forEach((value, at) => {
+    digits[2 * at] = ZERO + Math.floor(value / BASE);
+    digits[2 * at + 1] = ZERO + (value % BASE);
+  });
+  return digits;
+}
+
+export function* writeNumbers(values: Int32Array, width = 1): Steps<string> {
+  const toDigits = width === 1 ? singleDigits : doubleDigits;
   const parts = [String(width)];
   for (let start = 0; start < values.length; start += NUMBERS_PER_STEP) {
-    const digits = toDigits(values, start, width);
+    const digits = toDigits(values.subarray(start, start + NUMBERS_PER_STEP));
     if (!digits) return yield* writeNumbers(values, 2);
     // Spreading a typed array would copy it through an iterator first.
     parts.push(String(Reflect.apply(String.fromCharCode, undefined, digits)));
@@ -27,28 +46,8 @@ export function* writeNumbers(
   return parts.join('');
 }
 
-/** Gives nothing when a value needs more digits than `width`. */
-function toDigits(
-  values: ArrayLike<number>,
-  start: number,
-  width: number,
-): Uint16Array | undefined {
-  const count = Math.min(NUMBERS_PER_STEP, values.length - start);
-  const digits = new Uint16Array(count * width);
-  const isWide = width === 2;
-  for (let at = 0, next = 0; at < count; at++) {
-    let value = values[start + at] ?? 0;
-    if (isWide) {
-      digits[next++] = ZERO + ((value / BASE) | 0);
-      value %= BASE;
-    } else if (value >= BASE) return undefined;
-    digits[next++] = ZERO + value;
-  }
-  return digits;
-}
-
 export function readNumbers({saved, start, end}: Section): Numbers {
-  const first = start + 1;
+  const first = Math.min(start + 1, end);
   // Hermes looks a string's method up anew on each call, unless it is bound.
   const codeAt = saved.charCodeAt.bind(saved);
   if (saved[start] === '1') {
@@ -65,9 +64,9 @@ export function readNumbers({saved, start, end}: Section): Numbers {
   };
 }
 
-/** In an ascending stretch of a column, the first position above `value`. */
+/** In a stretch of ascending numbers, the first position above `value`. */
 export function firstAbove(
-  {at}: Numbers,
+  at: Numbers['at'],
   value: number,
   start: number,
   end: number,

@@ -2,6 +2,9 @@ import {Accent, TONES} from '@sanh/common/rules/vietnamese';
 import {toWord, type Word} from './words';
 
 const VOWELS = 'aeiouy';
+const TAKES_BREVE = /(?:^|[^u]|qu)a/;
+const UNDONE = /[aeiouyw].*[sfrxjz].*[sfrxjz]|(.)\1{3}/;
+const VNI_KEYS = /^(?:d9|(?=[a-z]*[1-9])[a-z]*[aeiouy])/;
 
 const TELEX_TONES: Record<string, number> = {
   s: Accent.acute,
@@ -43,7 +46,7 @@ export function readTelex(keys: string): Word {
     } else if (key === 'w') {
       if (!hasVowel) letters += 'u';
       hasVowel = true;
-      accents |= /(^|[^u]|qu)a/.test(letters) ? Accent.breve : Accent.horn;
+      accents |= TAKES_BREVE.test(letters) ? Accent.breve : Accent.horn;
     } else if (key === 'd' && letters[0] === 'd') {
       accents |= Accent.stroke;
     } else if (hasVowel && 'aeo'.includes(key) && letters.includes(key)) {
@@ -56,13 +59,13 @@ export function readTelex(keys: string): Word {
   return toWord(letters, accents);
 }
 
-/** A second tone key would undo the first, so no one types one on purpose. */
+/** A second tone key, or a key held down, would undo what the first one did. */
 export function looksLikeTelex(keys: string): boolean {
-  return !/[aeiouyw].*[sfrxjz].*[sfrxjz]/.test(keys);
+  return !UNDONE.test(keys);
 }
 
 export function looksLikeVni(keys: string): boolean {
-  return /^(d9|[a-z]*[aeiouy][a-z]*[1-9])/.test(keys);
+  return VNI_KEYS.test(keys);
 }
 
 /** What a VNI keyboard makes of these keys: `pho73` is `phở`. */

@@ -47,11 +47,8 @@ export function visitWordsBeside(
   others: Term[],
   visit: Visit,
 ): void {
-  const {start, values} = nameWords.words;
   visitCandidates(nameWords, others, row => {
-    for (let at = start(row), end = start(row + 1); at < end; at++) {
-      visit(values.at(at));
-    }
+    for (const {word} of nameWords.wordsOf(row)) visit(word);
     return true;
   });
 }

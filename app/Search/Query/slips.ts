@@ -32,6 +32,11 @@ export function slipBetween(
   if (extra > 1 || (extra < -1 && !mayGoOn)) return Slip.none;
   let at = 0;
   while (at < typed.length && typed[at] === word[at]) at++;
+  // Whatever the slip, the key after it is at most one place from its own.
+  const after = typed[at + 1];
+  const isNear =
+    after === word[at] || after === word[at + 1] || after === word[at + 2];
+  if (after && !isNear) return Slip.none;
 
   const isMissing = restAgrees(typed, at, word, at + 1, mayGoOn);
   const isSwapped =

@@ -21,7 +21,6 @@ const MOST_BEGUN_WORDS = 3;
 
 /** Collects the indexed words that are one slip from a typed one. */
 class Suggestions {
-  private readonly seen = new Set<number>();
   private readonly found: {word: string; cost: number}[] = [];
 
   constructor(
@@ -31,11 +30,10 @@ class Suggestions {
   ) {}
 
   readonly consider = (position: number): void => {
-    if (this.seen.has(position)) return;
-    this.seen.add(position);
     const word = this.index.words.at(position);
     const slip = slipBetween(this.typed, word, this.mayGoOn);
     if (slip === Slip.none || word === this.typed) return;
+    if (this.found.some(earlier => earlier.word === word)) return;
     const inWhole = slipBetween(this.typed, word, false);
     const cost = inWhole === Slip.none ? Slip.none + slip : inWhole;
     this.found.push({word, cost});
@@ -45,13 +43,15 @@ class Suggestions {
     return this.found.length === 0;
   }
 
-  /** Whole words before those only begun, and likelier slips first. */
+  /** Likelier slips first. Words only begun follow, if no whole one is likely. */
   best(): string[] {
+    this.found.sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1));
+    const isPlain =
+      this.typed.length > LONG && this.found[0]?.cost === Slip.likely;
+    const mostBegun = isPlain ? 0 : MOST_BEGUN_WORDS;
     return this.found
-      .sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1))
       .filter(
-        ({cost}, at) =>
-          at < (cost < Slip.none ? MOST_WHOLE_WORDS : MOST_BEGUN_WORDS),
+        ({cost}, at) => at < (cost < Slip.none ? MOST_WHOLE_WORDS : mostBegun),
       )
       .map(({word}) => word);
   }

@@ -1,4 +1,9 @@
-import {Accent, letterOf, spellWithI} from '@sanh/common/rules/vietnamese';
+import {
+  Accent,
+  letterOf,
+  spellWithI,
+  type Letter,
+} from '@sanh/common/rules/vietnamese';
 
 /** Kept beside a word's accents when its key has i for the y written. */
 export const SPELLED_WITH_Y = Accent.foreign * 2;
@@ -32,25 +37,40 @@ export function toWord(letters: string, accents: number): Word {
   };
 }
 
+const SILENT: Letter = {base: '', accents: 0};
+const BREAK: Letter = {base: ' ', accents: 0};
+const LOWER_A = 0x61;
+const LOWER_Z = 0x7a;
+
+/** By character code: what it adds to a word. */
+const knownCharacters: (Letter | undefined)[] = [];
+
+function classify(character: string): Letter {
+  const letter = letterOf(character);
+  if (isLetter(letter.base)) return letter;
+  return APOSTROPHE.test(character) ? SILENT : BREAK;
+}
+
 /** Names and queries are split alike. An apostrophe splits nothing. */
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
   let letters = '';
   let accents = 0;
-  for (let at = 0; at <= text.length; at++) {
-    const character = (at < text.length && text[at]) || ' ';
-    if (character >= 'a' && character <= 'z') {
-      letters += character;
+  // Plain letters need no folding, so they are copied a run at a time.
+  let runStart = 0;
+  for (let at = 0, {length} = text; at <= length; at++) {
+    const code = at < length ? text.charCodeAt(at) : 0;
+    if (code >= LOWER_A && code <= LOWER_Z) continue;
+    if (runStart < at) letters += text.slice(runStart, at);
+    runStart = at + 1;
+
+    const letter = (knownCharacters[code] ??= classify(
+      String.fromCharCode(code),
+    ));
+    if (letter !== BREAK) {
+      letters += letter.base;
+      accents |= letter.accents;
       continue;
-    }
-    if (character !== ' ') {
-      const letter = letterOf(character);
-      if (isLetter(letter.base)) {
-        letters += letter.base;
-        accents |= letter.accents;
-        continue;
-      }
-      if (APOSTROPHE.test(character)) continue;
     }
     if (letters) words.push(toWord(letters, accents));
     letters = '';
@@ -59,7 +79,7 @@ export function splitWords(text: string): Word[] {
   return words;
 }
 
-export function joinLetters(words: Word[]): string {
+export function joinLetters(words: {letters: string}[]): string {
   let joined = '';
   for (const word of words) joined += word.letters;
   return joined;

@@ -1,6 +1,5 @@
 import {compareVietnamese} from '@sanh/common/rules/vietnamese';
 import {Trait, type SearchIndex} from '../Format/layout';
-import {listAt} from '../Format/lists';
 import {firstAbove} from '../Format/numbers';
 import {positionOf} from '../Format/texts';
 import type {SearchFilter, SearchHit, Span, StoreLocation} from '../models';
@@ -9,8 +8,12 @@ import {describeLocation} from './describeLocation';
 /** Whether a row has a location that passes, in the given unit if any. */
 export type RowTest = (row: number, unit?: number) => boolean;
 
-/** A row's first location at or after `from` that passes, or else `end`. */
-type NextPassing = (row: number, from: number, end: number) => number;
+/** Whether a row has a location that passes the filter, and then `test`. */
+type SomePassing = (
+  row: number,
+  unit?: number,
+  test?: (location: number, floor: number) => boolean,
+) => boolean;
 
 /** Floors are numbered center by center, so either filter is one span of them. */
 function floorsWanted(
@@ -22,8 +25,8 @@ function floorsWanted(
   let end = floorCenters.length;
   if (centerId !== undefined) {
     const center = positionOf(index.centerIds, centerId);
-    start = firstAbove(floorCenters, center - 1, start, end);
-    end = firstAbove(floorCenters, center, start, end);
+    start = firstAbove(floorCenters.at, center - 1, start, end);
+    end = firstAbove(floorCenters.at, center, start, end);
   }
   if (floorId === undefined) return {start, end};
   const floor = positionOf(index.floorIds, floorId);
@@ -33,7 +36,8 @@ function floorsWanted(
 function profileTest(
   index: SearchIndex,
   {categoryId, isService}: SearchFilter,
-): (profile: number) => boolean {
+): ((profile: number) => boolean) | undefined {
+  if (categoryId === undefined && isService === undefined) return undefined;
   const category =
     categoryId === undefined
       ? undefined
@@ -45,47 +49,54 @@ function profileTest(
     if (isService !== undefined && isService !== service) return false;
     return (
       category === undefined ||
-      listAt(index.listingsByProfile, profile).includes(category)
+      index.listingsByProfile.at(profile).includes(category)
     );
   }
   return profile => (verdicts[profile] ??= passes(profile));
 }
 
-function compile(index: SearchIndex, filter: SearchFilter): NextPassing {
-  const floors = floorsWanted(index, filter);
+function compile(index: SearchIndex, filter: SearchFilter): SomePassing {
+  const {floorsByRow, locationUnits, locationProfiles} = index;
+  const {start, end} = floorsWanted(index, filter);
   const profilePasses = profileTest(index, filter);
-  const floorAt = index.floorsByRow.values.at;
   const {accepts} = filter;
-  return (row, from, end) => {
-    for (let at = from; at < end; at++) {
-      const floor = floorAt(at);
-      if (floor < floors.start || floor >= floors.end) continue;
-      if (!profilePasses(index.locationProfiles.at(at))) continue;
-      if (!accepts || accepts(describeLocation(index, row, at))) return at;
+  return (row, unit, test) => {
+    let place = -1;
+    for (const floor of floorsByRow.at(row)) {
+      place++;
+      if (floor < start) continue;
+      if (floor >= end) break;
+      const location = floorsByRow.start(row) + place;
+      if (
+        (unit === undefined || locationUnits.at(location) === unit) &&
+        (!profilePasses || profilePasses(locationProfiles.at(location))) &&
+        (!accepts || accepts(describeLocation(index, row, location, floor))) &&
+        (!test || test(location, floor))
+      ) {
+        return true;
+      }
     }
-    return end;
+    return false;
   };
 }
 
+/** Keystrokes share a filter, so each row is put to it only once. */
+const rowTests = new WeakMap<
+  SearchFilter,
+  {index: SearchIndex; test: RowTest}
+>();
+
 export function rowTest(index: SearchIndex, filter: SearchFilter): RowTest {
-  const nextPassing = compile(index, filter);
-  const {start} = index.floorsByRow;
-  // A row may be offered several times, and `accepts` is costly to ask.
-  const refused = new Set<number>();
-  return (row, unit) => {
-    if (refused.has(row)) return false;
-    const end = start(row + 1);
-    let at = nextPassing(row, start(row), end);
-    if (at === end) refused.add(row);
-    while (
-      at < end &&
-      unit !== undefined &&
-      index.locationUnits.at(at) !== unit
-    ) {
-      at = nextPassing(row, at + 1, end);
-    }
-    return at < end;
-  };
+  const known = rowTests.get(filter);
+  if (known?.index === index) return known.test;
+
+  const somePassing = compile(index, filter);
+  const verdicts = new Int8Array(index.keys.length);
+  const test: RowTest = (row, unit) =>
+    (verdicts[row] ||= somePassing(row) ? 1 : -1) > 0 &&
+    (unit === undefined || somePassing(row, unit));
+  rowTests.set(filter, {index, test});
+  return test;
 }
 
 /**
@@ -97,29 +108,21 @@ export function locationsOf(
   {row, unitCode}: SearchHit,
   filter: SearchFilter = {},
 ): StoreLocation[] {
-  const nextPassing = compile(index, filter);
-  const {start, values: floors} = index.floorsByRow;
-  const units = index.locationUnits;
-  const end = start(row + 1);
-  const found: number[] = [];
-  let at = nextPassing(row, start(row), end);
-  for (; at < end; at = nextPassing(row, at + 1, end)) {
-    if (!unitCode || index.unitCodes.at(units.at(at)) === unitCode) {
-      found.push(at);
+  const found: {floor: number; unit: number; store: StoreLocation}[] = [];
+  compile(index, filter)(row, undefined, (location, floor) => {
+    const store = describeLocation(index, row, location, floor);
+    if (!unitCode || store.unitCode === unitCode) {
+      found.push({floor, unit: index.locationUnits.at(location), store});
     }
-  }
-  // Stores that share a unit must not come in the order that they were synced.
-  const byContent = (a: number, b: number): number =>
-    compareVietnamese(
-      JSON.stringify(describeLocation(index, row, a)),
-      JSON.stringify(describeLocation(index, row, b)),
-    );
+    return false;
+  });
   return found
     .sort(
       (a, b) =>
-        floors.at(a) - floors.at(b) ||
-        units.at(a) - units.at(b) ||
-        byContent(a, b),
+        a.floor - b.floor ||
+        a.unit - b.unit ||
+        // Stores that share a unit must not come in the order of their sync.
+        compareVietnamese(JSON.stringify(a.store), JSON.stringify(b.store)),
     )
-    .map(location => describeLocation(index, row, location));
+    .map(({store}) => store);
 }
