@@ -61,8 +61,9 @@ export function parseDate(typed: string): Parsed<IsoDate> {
 export function parseTime(typed: string): Parsed<string> {
   const [, hour, minute = '00'] =
     /^([01]?\d|2[0-4]) ?[:.hg]? ?([0-5]\d)?$/i.exec(plain(typed)) ?? [];
-  if (!hour || (hour === '24' && minute !== '00'))
+  if (!hour || (hour === '24' && minute !== '00')) {
     return refuse('invalid_time');
+  }
   return accept(`${String(Number(hour) % 24).padStart(2, '0')}:${minute}`);
 }
 

@@ -28,8 +28,9 @@ export async function handledRequest(mall, ...statuses) {
     id,
     assigneeId: mall.staff.id,
   });
-  for (const status of statuses)
+  for (const status of statuses) {
     request = await mall.staff.call(requestEndpoints.advance, {id, status});
+  }
   return request;
 }
 

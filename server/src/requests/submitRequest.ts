@@ -50,8 +50,9 @@ export function submitRequest(
       .onConflictDoNothing()
       .returning({id: requests.id});
     // Only a new statement can see the row of the parallel call that won.
-    if (!request)
+    if (!request) {
       return getRequest(tx, found(await sentBefore(tx, input.localId)));
+    }
 
     const {id} = request;
     for (const url of input.photoUrls) {

@@ -11,8 +11,9 @@ const soon = () => later(server.clock.now(), 5 * MINUTE);
 
 test('a code does not wait behind a day of reminders', async () => {
   await transact(server.ctx, async tx => {
-    for (let count = 0; count < 100; count++)
+    for (let count = 0; count < 100; count++) {
       await queueDelivery(tx, sms('reminder'));
+    }
     await queueDelivery(tx, sms('code'), soon());
   });
   await expect.poll(() => server.sms.caught).toHaveLength(101);
