@@ -6,8 +6,9 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = useContext(ServicesContext);
-  if (!services)
+  if (!services) {
     throw new Error('useServices needs the providers of createApp');
+  }
   return services;
 }
 

@@ -64,8 +64,9 @@ async function read(
   if (withoutWaiting) return withoutWaiting;
 
   const outcome = await send(call, api);
-  if (outcome.error && isOutage(outcome.error))
+  if (outcome.error && isOutage(outcome.error)) {
     return (await saved()) ?? outcome;
+  }
 
   // A full disk must not hide an answer that has arrived.
   if (!outcome.error) {

@@ -24,8 +24,9 @@ export const {useFileQuery, useLazyFileQuery, useUploadMutation} =
             cacheDataLoaded,
             cacheEntryRemoved,
           ]);
-          if (loaded.status === 'fulfilled')
+          if (loaded.status === 'fulfilled') {
             await (extra as Services).device.files.remove(loaded.value.data);
+          }
         },
       }),
       upload: build.mutation<StoredFile, {kind: FileKind; file: LocalFile}>({

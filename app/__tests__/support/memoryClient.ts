@@ -12,8 +12,9 @@ export function createMemoryClient() {
   const switches = {latency: 0, offline: false, conflict: false};
 
   async function travel() {
-    if (switches.latency)
+    if (switches.latency) {
       await new Promise(resolve => setTimeout(resolve, switches.latency));
+    }
     if (switches.offline) throw new CallFailed({code: 'unreachable'});
   }
 
@@ -34,8 +35,9 @@ export function createMemoryClient() {
     async call(endpoint, input, accessToken) {
       await travel();
       calls.push({endpoint, input});
-      if (switches.conflict && 'version' in input)
+      if (switches.conflict && 'version' in input) {
         throw refusal('lease_changed');
+      }
       if (!handlers.has(endpoint)) throw refusal('not_found');
       return handlers.get(endpoint)(input, accessToken);
     },
