@@ -1,8 +1,9 @@
 import type {CheckedInputOf} from '@sanh/common/api/endpoint';
 import type {Page} from '@sanh/common/api/paging';
 import type {Notice, noticeEndpoints} from '@sanh/common/inbox/endpoints';
-import {and, eq, notExists, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, notExists, sql, type SQL} from 'drizzle-orm';
 import type {UserContext} from '../../platform/context';
+import {isAmong} from '../../platform/database/columns';
 import {
   narrow,
   only,
@@ -20,9 +21,18 @@ function isOwnRead({viewer}: UserContext): SQL | undefined {
   );
 }
 
+/** A notice buried under this many newer ones is no longer counted as unread. */
+const COUNTED_NOTICES = 300;
+
 export function isUnreadNotice(ctx: UserContext): SQL {
   const ownRead = ctx.db.select().from(noticeReads).where(isOwnRead(ctx));
-  return sql`${mayReadNotice(ctx)} and ${notExists(ownRead)}`;
+  const newest = ctx.db
+    .select({id: notices.id})
+    .from(notices)
+    .where(mayReadNotice(ctx))
+    .orderBy(desc(notices.publishedAt))
+    .limit(COUNTED_NOTICES);
+  return sql`${isAmong(notices.id, newest)} and ${notExists(ownRead)}`;
 }
 
 async function selectNotices(

@@ -17,6 +17,7 @@ import {tenants} from '../../accounts/tables';
 import {centers} from '../../directory/tables';
 import {today, type UserContext} from '../../platform/context';
 import {isAmong} from '../../platform/database/columns';
+import {firstInScope} from '../../platform/database/firstInScope';
 import {
   mapPage,
   narrow,
@@ -92,7 +93,11 @@ export async function listLeases(
         .from(leases)
         .innerJoin(tenants, eq(tenants.id, leases.tenantId))
         .innerJoin(centers, eq(centers.id, leases.centerId))
-        .where(query ? firstMatches(ctx, query, window) : window.after)
+        .where(
+          query
+            ? firstMatches(ctx, query, window)
+            : firstInScope(ctx.viewer, leases, window),
+        )
         .orderBy(...window.order)
         .limit(window.limit);
     },
