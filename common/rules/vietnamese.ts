@@ -101,36 +101,30 @@ export function isSyllable(letters: string): boolean {
 }
 
 /** The u of `qu` and the i of `gi` belong to the consonant. */
-const SYLLABLE_PARTS = /^(qu|gi(?=[aeou])|[^aeiouy]*)([aeiouy]*)(.*)$/;
+const SYLLABLE_PARTS = /^(qu|gi(?=[aeou])|[^aeiouy]*)([aeiouy]*)/;
 
 /** Writes accents on a folded syllable, each where it belongs. */
 export function withAccents(syllable: string, accents: number): string {
   if (accents === 0) return syllable.normalize('NFC');
-  const [, onset = '', plain = '', coda = ''] =
-    SYLLABLE_PARTS.exec(syllable) ?? [];
-  let vowels = plain;
+  const parts = SYLLABLE_PARTS.exec(syllable);
+  let onset = parts?.[1] ?? '';
+  let vowels = parts?.[2] ?? '';
+  const coda = syllable.slice(onset.length + vowels.length);
+  if (accents & Accent.stroke) onset = onset.replace('d', 'đ');
   if (accents & Accent.circumflex) vowels = vowels.replace(/[aeo]/, '$&\u0302');
   if (accents & Accent.breve) vowels = vowels.replace('a', 'ă');
   if (accents & Accent.horn) {
     vowels = vowels.replace(/^u/, 'ư').replace('o', 'ơ');
   }
-  vowels = vowels.normalize('NFC');
 
   // The tone goes on the last marked vowel; failing that, on the last vowel of
   // a closed syllable and the last but one of an open one.
   const toneEnd =
     vowels.search(/[^a-z][a-z]*$/) + 1 ||
     (coda ? vowels.length : Math.max(1, vowels.length - 1));
-  const tone = MARK_OF_ACCENT.get(accents & TONES);
-  return [
-    accents & Accent.stroke ? onset.replace('d', 'đ') : onset,
-    vowels.slice(0, toneEnd),
-    vowels && tone,
-    vowels.slice(toneEnd),
-    coda,
-  ]
-    .join('')
-    .normalize('NFC');
+  const tone = vowels && (MARK_OF_ACCENT.get(accents & TONES) ?? '');
+  const toned = vowels.slice(0, toneEnd) + tone + vowels.slice(toneEnd);
+  return (onset + toned + coda).normalize('NFC');
 }
 
 const ENDS_IN_I_OR_Y = /^(?:[hklmstv]|qu)y$/;

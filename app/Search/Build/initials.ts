@@ -3,7 +3,7 @@ import type {FlatLists} from '../Format/lists';
 import {flattenGaps, grow, type Growing} from './lists';
 import {registry} from './registry';
 import {sortByKey} from './sortByKey';
-import {inBatches, type Steps} from './steps';
+import {forEach, type Steps} from './steps';
 import type {Row} from './stores';
 
 /** The sorted rows, listed under the first letters of their names. */
@@ -16,9 +16,8 @@ export function* listByInitial(rows: Row[]): Steps<FlatLists> {
   const byCharacter = registry(character =>
     initials.get(alphabetKey(character).charAt(0)),
   );
-  let row = 0;
-  yield* inBatches(rows, batch => {
-    for (const {name} of batch) grow(byCharacter.get(name[0] ?? ''), row++);
-  });
+  yield* forEach(rows, ({name}, row) =>
+    grow(byCharacter.get(name[0] ?? ''), row),
+  );
   return flattenGaps(yield* sortByKey(initials.made));
 }

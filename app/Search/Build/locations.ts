@@ -27,6 +27,13 @@ export function* buildLocations({rows, byFloor}: Stores): Steps<Locations> {
   return {floorsByRow, locationUnits, locationProfiles};
 }
 
+function growAll(lists: Growing[], row: number): void {
+  for (let at = 0, {length} = lists; at < length; at++) {
+    const list = lists[at];
+    if (list) grow(list, row);
+  }
+}
+
 export function* listRows(
   {floorsByRow: {starts}, locationUnits, locationProfiles}: Locations,
   units: Stores['units'],
@@ -49,7 +56,7 @@ export function* listRows(
         if (unit) append(rowsByUnit, unit, row);
         const profile = locationProfiles[at] ?? 0;
         if (profile === listed) continue;
-        for (const category of listings[profile] ?? []) grow(category, row);
+        growAll(listings[profile] ?? [], row);
         listed = profile;
       }
     }

@@ -1,4 +1,4 @@
-import {inBatches, type Steps} from './steps';
+import {forEach, type Steps} from './steps';
 
 interface Link<Item> {
   key: string;
@@ -7,8 +7,8 @@ interface Link<Item> {
 }
 
 /**
- * A merge sort of linked lists. Unlike `Array.sort` it can pause, and Hermes
- * follows a link several times faster than it calls a comparator.
+ * A merge sort of linked lists. Unlike `Array.sort` it can pause, and it
+ * calls a function only to break a tie.
  */
 export function* sortByKey<Item extends {key: string}>(
   items: readonly Item[],
@@ -38,16 +38,14 @@ export function* sortByKey<Item extends {key: string}>(
 
   // The run at each level is twice as long as the one below it.
   const levels: Run[] = [];
-  yield* inBatches(items, batch => {
-    for (const item of batch) {
-      let run: Run = {key: item.key, item, next: undefined};
-      let level = 0;
-      for (; levels[level]; level++) {
-        run = merge(levels[level], run);
-        levels[level] = undefined;
-      }
-      levels[level] = run;
+  yield* forEach(items, item => {
+    let run: Run = {key: item.key, item, next: undefined};
+    let level = 0;
+    for (; levels[level]; level++) {
+      run = merge(levels[level], run);
+      levels[level] = undefined;
     }
+    levels[level] = run;
   });
 
   let whole: Run;

@@ -23,11 +23,14 @@ export function* inSlices(
   }
 }
 
-export function inBatches<Item>(
+export function forEach<Item>(
   items: readonly Item[],
-  work: (batch: Item[]) => void,
+  visit: (item: Item, position: number) => void,
 ): Steps<void> {
-  return inSlices(items.length, ITEMS_PER_STEP, (start, end) =>
-    work(items.slice(start, end)),
-  );
+  return inSlices(items.length, ITEMS_PER_STEP, (start, end) => {
+    for (let position = start; position < end; position++) {
+      const item = items[position];
+      if (item !== undefined) visit(item, position);
+    }
+  });
 }

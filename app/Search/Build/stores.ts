@@ -3,7 +3,7 @@ import type {IndexSource} from '../models';
 import {joinLetters, splitWords} from '../Query/words';
 import type {Owner} from './lists';
 import {registry} from './registry';
-import {inBatches, type Steps} from './steps';
+import {forEach, type Steps} from './steps';
 import type {Chunk, Vocabulary} from './vocabulary';
 
 export interface Row extends Owner {
@@ -59,22 +59,20 @@ export function* readStores(
     return {serial, traits: Number(traits), categories};
   });
 
-  yield* inBatches(stores, batch => {
-    for (const store of batch) {
-      const floor = floors.get(store.floorId);
-      if (!floor) continue;
-      const traits =
-        (store.isService ? Trait.service : 0) |
-        (store.hours?.length ? Trait.ownHours : 0);
-      const own = store.categoryIds;
-      const ids = (own.length === 1 && own[0]) || own.join();
-      const profile = profiles.get(traits ? `${ids};${traits}` : ids);
-      const row = rows.get(store.name);
-      const unit = units.get(store.unitCode);
-      row.next++;
-      unit.next++;
-      floor[floor.length] = {row, unit, profile};
-    }
+  yield* forEach(stores, store => {
+    const floor = floors.get(store.floorId);
+    if (!floor) return;
+    const traits =
+      (store.isService ? Trait.service : 0) |
+      (store.hours?.length ? Trait.ownHours : 0);
+    const own = store.categoryIds;
+    const ids = (own.length === 1 && own[0]) || own.join();
+    const profile = profiles.get(traits ? `${ids};${traits}` : ids);
+    const row = rows.get(store.name);
+    const unit = units.get(store.unitCode);
+    row.next++;
+    unit.next++;
+    floor[floor.length] = {row, unit, profile};
   });
   return {rows: rows.made, units: units.made, profiles: profiles.made, byFloor};
 }

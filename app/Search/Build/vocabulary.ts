@@ -1,8 +1,8 @@
 import type {FlatLists} from '../Format/lists';
-import {splitWords} from '../Query/words';
+import {joinLetters, splitWords, type Word} from '../Query/words';
 import {allot, append, type Owner} from './lists';
 import {registry} from './registry';
-import {inBatches, type Steps} from './steps';
+import {forEach, type Steps} from './steps';
 
 export interface IndexedWord extends Owner {
   key: string;
@@ -30,17 +30,14 @@ export interface Vocabulary {
 export function createVocabulary(): Vocabulary {
   const accents: number[] = [];
   const known = registry(key => ({key, place: 0, next: 0, last: 0}));
+  function enter(word: Word): IndexedWord {
+    accents[accents.length] = word.accents;
+    return known.get(word.key);
+  }
   // Names repeat the same few syllables, so each is taken apart only once.
   const seen = registry((text, serial): Chunk => {
-    let words: IndexedWord[] | undefined;
-    let letters = '';
-    for (const word of splitWords(text)) {
-      const indexed = known.get(word.key);
-      words = words ? [...words, indexed] : [indexed];
-      accents[accents.length] = word.accents;
-      letters += word.letters;
-    }
-    return {serial, text, words: words ?? [], letters};
+    const words = splitWords(text);
+    return {serial, text, words: words.map(enter), letters: joinLetters(words)};
   });
   return {
     words: known.made,
@@ -50,6 +47,13 @@ export function createVocabulary(): Vocabulary {
   };
 }
 
+function forEachWord({words}: Chunk, visit: (word: IndexedWord) => void): void {
+  for (let at = 0, {length} = words; at < length; at++) {
+    const word = words[at];
+    if (word) visit(word);
+  }
+}
+
 export function* listChunkWords({
   chunks,
   accents,
@@ -57,11 +61,10 @@ export function* listChunkWords({
   const starts = new Int32Array(chunks.length + 1);
   const values = new Int32Array(accents.length);
   let next = 0;
-  yield* inBatches(chunks, batch => {
-    for (const {serial, words} of batch) {
-      for (const word of words) values[next++] = word.place;
-      starts[serial + 1] = next;
-    }
+  const note = (word: IndexedWord): number => (values[next++] = word.place);
+  yield* forEach(chunks, chunk => {
+    forEachWord(chunk, note);
+    starts[chunk.serial + 1] = next;
   });
   return {starts, values};
 }
@@ -71,27 +74,30 @@ export function* buildWordTable(
   texts: {chunks: Chunk[]}[],
   words: IndexedWord[],
 ): Steps<{chunks: FlatLists; users: FlatLists}> {
-  for (const word of words) word.next = word.last = 0;
+  words.forEach(word => (word.next = word.last = 0));
+  const starts = new Int32Array(texts.length + 1);
+  const count = (word: IndexedWord): number => word.next++;
   let total = 0;
-  yield* inBatches(texts, batch => {
-    for (const {chunks} of batch) {
-      total += chunks.length;
-      for (const chunk of chunks) for (const word of chunk.words) word.next++;
+  yield* forEach(texts, ({chunks}, text) => {
+    starts[text + 1] = total += chunks.length;
+    for (let at = 0, {length} = chunks; at < length; at++) {
+      const chunk = chunks[at];
+      if (chunk) forEachWord(chunk, count);
     }
   });
 
   const users = allot(words);
-  const starts = new Int32Array(texts.length + 1);
   const values = new Int32Array(total);
-  let text = 0;
+  let user = 0;
   let next = 0;
-  yield* inBatches(texts, batch => {
-    for (const {chunks} of batch) {
-      for (const chunk of chunks) {
-        values[next++] = chunk.serial;
-        for (const word of chunk.words) append(users, word, text);
-      }
-      starts[++text] = next;
+  const addUser = (word: IndexedWord): void => append(users, word, user);
+  yield* forEach(texts, ({chunks}, text) => {
+    user = text;
+    for (let at = 0, {length} = chunks; at < length; at++) {
+      const chunk = chunks[at];
+      if (!chunk) continue;
+      values[next++] = chunk.serial;
+      forEachWord(chunk, addUser);
     }
   });
   return {chunks: {starts, values}, users};

@@ -88,23 +88,26 @@ export class Shortlist {
   }
 
   private groupOf(rank: number): Match[] {
-    let at = 0;
-    for (const group of this.groups) {
+    const {groups} = this;
+    let at = groups.length;
+    for (; at > 0; at--) {
+      const group = groups[at - 1];
+      if (!group || group.rank < rank) break;
       if (group.rank === rank) return group.matches;
-      if (group.rank < rank) at++;
     }
     const matches: Match[] = [];
-    this.groups.splice(at, 0, {rank, matches});
+    groups.splice(at, 0, {rank, matches});
     return matches;
   }
 
   private setBar(): void {
+    this.bar = this.ceiling;
     let count = 0;
-    const last = this.groups.find(
-      group => (count += group.matches.length) >= this.limit,
-    );
-    this.bar = last
-      ? Math.min(last.rank - this.handicap, this.ceiling)
-      : this.ceiling;
+    for (const {rank, matches} of this.groups) {
+      count += matches.length;
+      if (count < this.limit) continue;
+      this.bar = Math.min(rank - this.handicap, this.ceiling);
+      return;
+    }
   }
 }

@@ -1,6 +1,9 @@
 import type {WordTable} from '../Format/assemble';
 import {NONE} from '../Format/texts';
+import type {Span} from '../models';
 import type {Term} from '../Query/terms';
+
+const NOWHERE: Span = {start: 0, end: 0};
 
 /** How many names or phrases have a word that the term stands for. */
 export function countUsers({users}: WordTable, {start, end}: Term): number {
@@ -14,7 +17,9 @@ function hasWord(
   {start, end}: Term,
   taken: number,
 ): boolean {
-  for (const {word} of wordsOf(text)) {
+  const words = wordsOf(text);
+  for (let at = 0, {length} = words; at < length; at++) {
+    const word = words[at]?.word ?? NONE;
     if (word < start || word >= end) continue;
     if (word !== taken) return true;
     taken = NONE;
@@ -24,14 +29,13 @@ function hasWord(
 
 /**
  * Visits the names or phrases that have the two rarest terms, for as long as
- * `visit` returns true. With whole terms they come in ascending order, and the
- * visit can begin at `from`.
+ * `visit` returns true. With whole terms they come in ascending order.
  */
 export function visitCandidates(
   table: WordTable,
   terms: Term[],
   visit: (text: number) => boolean,
-  from = 0,
+  skipped = NOWHERE,
 ): void {
   let rarest: Term | undefined;
   let nextRarest: Term | undefined;
@@ -54,8 +58,10 @@ export function visitCandidates(
 
   const taken = rarest.isWhole ? rarest.start : NONE;
   for (let word = rarest.start; word < rarest.end; word++) {
-    for (const text of table.users.at(word)) {
-      if (text < from) continue;
+    const texts = table.users.at(word);
+    for (let at = 0, {length} = texts; at < length; at++) {
+      const text = texts[at] ?? 0;
+      if (text < skipped.end && text >= skipped.start) continue;
       if (nextRarest && !hasWord(table, text, nextRarest, taken)) continue;
       if (!visit(text)) return;
     }

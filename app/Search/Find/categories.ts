@@ -1,7 +1,7 @@
 import {isKnown, type Term} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {visitCandidates} from './candidates';
-import {NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
+import {Tier, tierOf} from './ranks';
 import {rankWords} from './rankWords';
 
 /** By the tier that a phrase would have if it were a store's name. */
@@ -14,30 +14,26 @@ const CATEGORY_TIERS: Record<number, number> = {
 
 /** The stores of the categories whose name or keyword holds the whole query. */
 export function findByCategory({index, reading, list}: Attempt): void {
+  const {phraseWords, phraseCategories, rowsByCategory} = index;
+
   function find(terms: Term[], bestLeft: number): void {
     if (bestLeft >= list.bar || !terms.every(isKnown)) return;
     const offered = new Map<number, number>();
-    visitCandidates(index.phraseWords, terms, phrase => {
-      const fit = rankWords(
-        index.phraseWords,
-        phrase,
-        terms,
-        reading.hasAccents,
-      );
-      if (fit === NO_MATCH) return true;
-      const category = index.phraseCategories.at(phrase);
-      const tier = CATEGORY_TIERS[tierOf(fit)] ?? Tier.scatteredInCategory;
-      const rank = tier + penaltyOf(fit);
+    visitCandidates(phraseWords, terms, phrase => {
+      const fit = rankWords(phraseWords, phrase, terms, reading.hasAccents);
+      // A category never ranks better than a name with the same words would.
+      if (fit >= list.bar) return true;
+      const tier = tierOf(fit);
+      const rank =
+        fit - tier + (CATEGORY_TIERS[tier] ?? Tier.scatteredInCategory);
+      const category = phraseCategories.at(phrase);
       if (rank < (offered.get(category) ?? list.bar)) {
         offered.set(category, rank);
-        list.offerAll(index.rowsByCategory.at(category), rank, {
-          reading,
-          words: [],
-          category,
-        });
+        const evidence = {reading, words: [], category};
+        list.offerAll(rowsByCategory.at(category), rank, evidence);
       }
       // Phrases come shortest first, so past a longer one none equals the query.
-      if (tierOf(fit) === Tier.hasWords) bestLeft = Tier.inCategory;
+      if (tier === Tier.hasWords) bestLeft = Tier.inCategory;
       return bestLeft < list.bar;
     });
   }

@@ -74,7 +74,10 @@ function findByGuesses(attempt: Attempt): void {
   const {index, list, reading} = attempt;
   const asTyped = tierOf(list.best);
 
-  findCorrected(attempt, readRawKeys(index, reading), Penalty.otherAccent);
+  const raw = readRawKeys(index, reading);
+  findCorrected(attempt, raw, Penalty.otherAccent);
+  // A Telex key may be a slip of the finger, but a digit in a word is meant.
+  if (raw[0]?.correction === 'vni' && isFirm(list.best)) return;
   if (isSettled(attempt) || asTyped === Tier.beginningAndCategory) return;
 
   if (!isFirm(list.best)) {

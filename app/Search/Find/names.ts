@@ -7,10 +7,6 @@ import {visitCandidates} from './candidates';
 import {beginningPenalty, NO_MATCH, Tier} from './ranks';
 import {leadingPenalty, rankWords} from './rankWords';
 
-function isWithin({start, end}: Span, row: number): boolean {
-  return row >= start && row < end;
-}
-
 /** Where the spaces differ, only the accents of the whole can be compared. */
 function respacedPenalty(
   {nameWords}: SearchIndex,
@@ -65,16 +61,19 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
   }
 
   function offerOther(row: number): boolean {
-    if (isWithin(begun, row) || !list.wants(row, bestOther)) return true;
+    if (!list.wants(row, bestOther)) return true;
     offerAnywhere(row);
     return bestOther < list.bar;
   }
 
   if (begun.start < begun.end) {
-    visitCandidates(index.nameWords, terms, offerBegun, begun.start);
+    visitCandidates(index.nameWords, terms, offerBegun, {
+      start: 0,
+      end: begun.start,
+    });
   }
   if (bestOther < list.bar) {
-    visitCandidates(index.nameWords, terms, offerOther);
+    visitCandidates(index.nameWords, terms, offerOther, begun);
   }
 }
 
@@ -82,9 +81,12 @@ function findWholeWords({index, reading, list}: Attempt, begun: Span): void {
 function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
   const {typing, hasAccents, correction} = reading;
   const evidence = {reading, words: reading.words};
+  const best = typing.every(isKnown)
+    ? Tier.startsWithBeginning
+    : Tier.respacedBeginning;
   for (let row = begun.start; row < begun.end; row++) {
-    if (Tier.startsWithBeginning >= list.bar) return;
-    if (!list.wants(row, Tier.startsWithBeginning)) continue;
+    if (best >= list.bar) return;
+    if (!list.wants(row, best)) continue;
     const penalty = leadingPenalty(index.nameWords, row, typing, hasAccents);
     if (penalty !== NO_MATCH) {
       list.offer(row, Tier.startsWithBeginning + penalty, evidence);
@@ -96,23 +98,23 @@ function findBeginnings({index, reading, list}: Attempt, begun: Span): void {
       );
     }
   }
-  if (Tier.hasBeginning >= list.bar) return;
-  visitCandidates(index.nameWords, typing, row => {
-    if (isWithin(begun, row) || !list.wants(row, Tier.hasBeginning))
-      return true;
-    list.offer(
-      row,
-      rankWords(index.nameWords, row, typing, hasAccents),
-      evidence,
-    );
+
+  function offerOther(row: number): boolean {
+    if (!list.wants(row, Tier.hasBeginning)) return true;
+    const rank = rankWords(index.nameWords, row, typing, hasAccents);
+    list.offer(row, rank, evidence);
     return Tier.hasBeginning < list.bar;
-  });
+  }
+  if (Tier.hasBeginning < list.bar) {
+    visitCandidates(index.nameWords, typing, offerOther, begun);
+  }
 }
 
 export function findByName(attempt: Attempt): void {
   // Rows are sorted by their letters, so those that begin alike are together.
   const begun = startingWith(attempt.index.keys, attempt.reading.joined);
   findWholeNames(attempt, begun);
+  if (Tier.startsWithWords >= attempt.list.bar) return;
   findWholeWords(attempt, begun);
   findBeginnings(attempt, begun);
 }

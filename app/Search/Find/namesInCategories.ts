@@ -1,8 +1,11 @@
+import type {WordTable} from '../Format/assemble';
 import {isKnown, isTelling, type Term} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {countUsers, visitCandidates} from './candidates';
 import {isFirm, NO_MATCH, penaltyOf, Tier, tierOf} from './ranks';
 import {rankWords} from './rankWords';
+
+const FEW_NAMES = 30;
 
 interface Split {
   inName: Term[];
@@ -30,10 +33,27 @@ function combine(nameRank: number, phraseRank: number): number {
   return penalty + Tier.wholeNameAndCategory;
 }
 
+/** When few names have the words, only their categories need to be ranked. */
+function categoriesOfFew(
+  {index}: Attempt,
+  inName: Term[],
+): Uint8Array | undefined {
+  const {nameWords, listingsOf, categoryIds} = index;
+  if (inName.every(term => countUsers(nameWords, term) > FEW_NAMES))
+    return undefined;
+  const isListed = new Uint8Array(categoryIds.length);
+  visitCandidates(nameWords, inName, row => {
+    for (const category of listingsOf(row)) isListed[category] = 1;
+    return true;
+  });
+  return isListed;
+}
+
 /** By category: the rank of its phrase that fits best, or else zero. */
 function rankCategories(
   {index, reading}: Attempt,
   {inCategory, isLoose}: Split,
+  isWanted?: Uint8Array,
 ): Int16Array | undefined {
   const {phraseWords, phraseCategories, categoryIds} = index;
   let ranks: Int16Array | undefined;
@@ -43,6 +63,7 @@ function rankCategories(
       return false;
     }
     const category = phraseCategories.at(phrase);
+    if (isWanted && !isWanted[category]) return true;
     const earlier = ranks?.[category] || NO_MATCH;
     if (isLoose && isFirm(earlier)) return true;
     const rank = rankWords(phraseWords, phrase, inCategory, reading.hasAccents);
@@ -69,9 +90,11 @@ function trySplit(attempt: Attempt, split: Split): void {
 
   visitCandidates(index.nameWords, inName, row => {
     if (!ranks && rankName(row) === NO_MATCH) return true;
-    ranks ??= rankCategories(attempt, split);
+    ranks ??= rankCategories(attempt, split, categoriesOfFew(attempt, inName));
     if (!ranks) return false;
-    for (const category of index.listingsOf(row)) {
+    const listings = index.listingsOf(row);
+    for (let at = 0, {length} = listings; at < length; at++) {
+      const category = listings[at] ?? 0;
       const phraseRank = ranks[category];
       if (!phraseRank) continue;
       const nameRank = rankName(row);
@@ -86,26 +109,26 @@ function trySplit(attempt: Attempt, split: Split): void {
 function trySplits(attempt: Attempt, terms: Term[], isLoose: boolean): void {
   if (!terms.every(isKnown)) return;
   const {nameWords, phraseWords} = attempt.index;
-  const inNames = terms.map(term => countUsers(nameWords, term) > 0);
-  const inPhrases = terms.map(term => countUsers(phraseWords, term) > 0);
 
   /** The cuts that leave on each side only words which that side can have. */
   function forEachCut(
-    before: boolean[],
-    after: boolean[],
+    before: WordTable,
+    after: WordTable,
     visit: (head: Term[], tail: Term[]) => void,
   ): void {
-    const stop = before.indexOf(false);
-    const lastCut = stop < 0 ? terms.length - 1 : stop;
-    for (let cut = after.lastIndexOf(false) + 1 || 1; cut <= lastCut; cut++) {
-      visit(terms.slice(0, cut), terms.slice(cut));
-    }
+    const has = (table: WordTable, term?: Term): boolean =>
+      !!term && countUsers(table, term) > 0;
+    let last = 0;
+    while (last < terms.length - 1 && has(before, terms[last])) last++;
+    let cut = terms.length;
+    while (last > 0 && cut > 1 && has(after, terms[cut - 1])) cut--;
+    for (; cut <= last; cut++) visit(terms.slice(0, cut), terms.slice(cut));
   }
 
-  forEachCut(inPhrases, inNames, (inCategory, inName) =>
+  forEachCut(phraseWords, nameWords, (inCategory, inName) =>
     trySplit(attempt, {inName, inCategory, isLoose}),
   );
-  forEachCut(inNames, inPhrases, (inName, inCategory) =>
+  forEachCut(nameWords, phraseWords, (inName, inCategory) =>
     trySplit(attempt, {inName, inCategory, isLoose}),
   );
 }

@@ -1,4 +1,4 @@
-import {NONE} from '../Format/texts';
+import type {Texts} from '../Format/texts';
 import {asBeginning} from '../Query/terms';
 import type {Attempt} from './attempt';
 import {visitCandidates} from './candidates';
@@ -9,26 +9,34 @@ const SHORTEST_PIECE = 3;
 /** From here up, a single character is a syllable or a word. */
 const FIRST_IDEOGRAPH = '\u2e80';
 
+function holds(texts: Texts, piece: string): boolean {
+  let isHeld = false;
+  texts.visitHolding(piece, () => {
+    isHeld = true;
+    return false;
+  });
+  return isHeld;
+}
+
 /** `%` or `h&m` has too few letters, so it must be in the name as typed. */
 function findAsTyped({index, text, reading, list}: Attempt): void {
   const {chunkTexts, keys, nameOf} = index;
-  const parts = text.split(' ').filter(Boolean);
-  if (parts.some(part => chunkTexts.nextWith(part, 0) === NONE)) return;
+  if (!text.split(' ').every(part => holds(chunkTexts, part))) return;
   const evidence = {reading, words: reading.words};
-  for (let row = 0; row < keys.length && Tier.insideName < list.bar; row++) {
-    if (reading.joined) row = keys.nextWith(reading.joined, row);
-    if (row === NONE) return;
+  function offer(row: number): boolean {
     if (nameOf(row).includes(text)) list.offer(row, Tier.insideName, evidence);
+    return Tier.insideName < list.bar;
   }
+  if (reading.joined) return keys.visitHolding(reading.joined, offer);
+  for (let row = 0; row < keys.length; row++) if (!offer(row)) return;
 }
 
 function findLetters({index, reading, list}: Attempt): void {
   const evidence = {reading, words: reading.words};
-  for (let row = 0; Tier.insideName < list.bar; row++) {
-    row = index.keys.nextWith(reading.joined, row);
-    if (row === NONE) return;
+  index.keys.visitHolding(reading.joined, row => {
     list.offer(row, Tier.insideName, evidence);
-  }
+    return Tier.insideName < list.bar;
+  });
 }
 
 /** `mart` for WinMart. */

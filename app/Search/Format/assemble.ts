@@ -3,7 +3,7 @@ import type {Lists} from './lists';
 import {remembered} from './remembered';
 
 /** A word as one name or phrase writes it. */
-interface WrittenWord {
+export interface WrittenWord {
   word: number;
   accents: number;
 }

@@ -10,6 +10,8 @@ const CONTENT_START = SIGNATURE.length + CHECKSUM_DIGITS;
 /** A part of the saved string, which is read where it lies. */
 export interface Section {
   saved: string;
+  /** Hermes looks a string's method up anew on each call, unless it is bound. */
+  codeAt: (offset: number) => number;
   start: number;
   end: number;
 }
@@ -48,10 +50,11 @@ export function unseal(saved: string): Section[] | undefined {
   if (!saved.startsWith(SIGNATURE)) return undefined;
   let end = saved.indexOf(';') + 1;
   const lengths = saved.slice(CONTENT_START, end - 1).split(',');
+  const codeAt = saved.charCodeAt.bind(saved);
   const sections = lengths.map(length => {
     const start = end;
     end += Number(length) >>> 0;
-    return {saved, start, end};
+    return {saved, codeAt, start, end};
   });
   return end === saved.length ? sections : undefined;
 }

@@ -93,11 +93,11 @@ function* writeColumn(column: IndexData[ColumnName]): Steps<string[]> {
 }
 
 export function* writeIndex(data: IndexData): Steps<string> {
-  const sections: string[] = [];
+  const columns: string[][] = [];
   for (const name of COLUMN_NAMES) {
-    sections.push(...(yield* writeColumn(data[name])));
+    columns.push(yield* writeColumn(data[name]));
   }
-  return yield* seal(sections);
+  return yield* seal(columns.flat());
 }
 
 export function saveIndex(index: SearchIndex): string {
@@ -111,8 +111,9 @@ export function saveIndex(index: SearchIndex): string {
 export function restoreIndex(saved: string): SearchIndex | undefined {
   const sections = unseal(saved);
   if (!sections) return undefined;
+  const missing = {saved, codeAt: () => NaN, start: 0, end: 0};
   let taken = 0;
-  const next = (): Section => sections[taken++] ?? {saved, start: 0, end: 0};
+  const next = (): Section => sections[taken++] ?? missing;
   const numbers = (): Numbers => readNumbers(next());
   const read = {
     numbers,

@@ -46,10 +46,8 @@ export function* writeNumbers(values: Int32Array, width = 1): Steps<string> {
   return parts.join('');
 }
 
-export function readNumbers({saved, start, end}: Section): Numbers {
+export function readNumbers({saved, codeAt, start, end}: Section): Numbers {
   const first = Math.min(start + 1, end);
-  // Hermes looks a string's method up anew on each call, unless it is bound.
-  const codeAt = saved.charCodeAt.bind(saved);
   if (saved[start] === '1') {
     return {
       length: end - first,

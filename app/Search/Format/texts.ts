@@ -1,19 +1,22 @@
 import {inSlices, NUMBERS_PER_STEP, type Steps} from '../Build/steps';
+import type {Span} from '../models';
 import type {Section} from './envelope';
 import {firstAbove, type Numbers} from './numbers';
 import {readOffsets, writeOffsets} from './offsets';
+import {scanner} from './scanner';
 
 export const NONE = -1;
-
-const COMMONEST_FIRST = 'anhoietcugmrslbdpkyvfw';
-const SHORTEST_ANCHOR = 3;
 
 /** A column of texts, laid end to end. */
 export interface Texts {
   length: number;
   at: (position: number) => string;
-  /** The first position at or after `from` whose text holds `piece`. */
-  nextWith: (piece: string, from: number) => number;
+  /** Visits the texts that hold `piece`, for as long as `visit` returns true. */
+  visitHolding: (
+    piece: string,
+    visit: (position: number) => boolean,
+    among?: Span,
+  ) => void;
   /** In a sorted column: how many texts come before this one. */
   countBefore: (text: string) => number;
 }
@@ -26,30 +29,6 @@ export function* writeTexts(texts: readonly string[]): Steps<string[]> {
     }
   });
   return [...(yield* writeOffsets(starts)), texts.join('')];
-}
-
-/** A scan halts at each use of its first letter, so a rare one is quicker. */
-function rarestStart(piece: string): number {
-  let rarest = 0;
-  for (let at = 0, most = 0; at <= piece.length - SHORTEST_ANCHOR; at++) {
-    const rarity = COMMONEST_FIRST.indexOf(piece.charAt(at));
-    if (rarity === NONE) return at;
-    if (rarity <= most) continue;
-    most = rarity;
-    rarest = at;
-  }
-  return rarest;
-}
-
-function offsetOf(piece: string, text: string, from: number): number {
-  if (piece.length <= SHORTEST_ANCHOR) return text.indexOf(piece, from);
-  const skipped = rarestStart(piece);
-  const anchor = piece.slice(skipped);
-  let found = text.indexOf(anchor, from + skipped);
-  while (found !== NONE && !text.startsWith(piece, found - skipped)) {
-    found = text.indexOf(anchor, found + 1);
-  }
-  return found === NONE ? NONE : found - skipped;
 }
 
 export function readTexts(
@@ -65,19 +44,30 @@ export function readTexts(
     return saved.slice(first + start(position), first + start(position + 1));
   }
 
-  function nextWith(piece: string, from: number): number {
-    joined ??= saved.slice(first, end);
-    while (from < length) {
-      const offset = start(from);
-      const found = offsetOf(piece, joined, offset);
-      if (found === NONE) break;
+  function visitHolding(
+    piece: string,
+    visit: (position: number) => boolean,
+    among?: Span,
+  ): void {
+    let next = among?.start ?? 0;
+    const last = among?.end ?? length;
+    const origin = start(next);
+    const offsetFrom = scanner(
+      among
+        ? saved.slice(first + origin, first + start(last))
+        : (joined ??= saved.slice(first, end)),
+      piece,
+    );
+    while (next < last) {
+      const offset = start(next);
+      const found = origin + offsetFrom(offset - origin);
+      if (found < offset) return;
       // Texts are seldom empty, so a hit that is near narrows the search.
-      const near = from + 1 + found - offset;
-      const bound = near < length && start(near) > found ? near : length;
-      from = firstAbove(start, found, from + 1, bound);
-      if (found + piece.length <= start(from)) return from - 1;
+      const near = next + 1 + found - offset;
+      const bound = near < last && start(near) > found ? near : last;
+      next = firstAbove(start, found, next + 1, bound);
+      if (found + piece.length <= start(next) && !visit(next - 1)) return;
     }
-    return NONE;
   }
 
   function countBefore(text: string): number {
@@ -93,15 +83,16 @@ export function readTexts(
   return {
     length,
     at: position => (known[position] ??= read(position)),
-    nextWith,
+    visitHolding,
     countBefore,
   };
 }
 
 export function positionOf(texts: Texts, text: string): number {
-  let position = texts.nextWith(text, 0);
-  while (position !== NONE && texts.at(position) !== text) {
-    position = texts.nextWith(text, position + 1);
-  }
-  return position;
+  let found = NONE;
+  texts.visitHolding(text, position => {
+    if (texts.at(position) === text) found = position;
+    return found === NONE;
+  });
+  return found;
 }

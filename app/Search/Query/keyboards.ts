@@ -6,14 +6,16 @@ const TAKES_BREVE = /(?:^|[^u]|qu)a/;
 const UNDONE = /[aeiouyw].*[sfrxjz].*[sfrxjz]|(.)\1{3}/;
 const VNI_KEYS = /^(?:d9|(?=[a-z]*[1-9])[a-z]*[aeiouy])/;
 
-const TELEX_TONES: Record<string, number> = {
-  s: Accent.acute,
-  f: Accent.grave,
-  r: Accent.hook,
-  x: Accent.tilde,
-  j: Accent.dot,
-  z: 0,
-};
+const TELEX_TONES = new Map<string, number>(
+  Object.entries({
+    s: Accent.acute,
+    f: Accent.grave,
+    r: Accent.hook,
+    x: Accent.tilde,
+    j: Accent.dot,
+    z: 0,
+  }),
+);
 
 const VNI_ACCENTS: Record<string, number> = {
   1: Accent.acute,
@@ -29,8 +31,8 @@ const VNI_ACCENTS: Record<string, number> = {
 
 /** Empty for a word with no tone. */
 export function telexToneKey(accents: number): string {
-  const keys = Object.keys(TELEX_TONES);
-  return keys.find(key => accents & (TELEX_TONES[key] ?? 0)) ?? '';
+  for (const [key, tone] of TELEX_TONES) if (accents & tone) return key;
+  return '';
 }
 
 /** What a Telex keyboard makes of these keys: `suwax` is `sữa`. */
@@ -38,9 +40,9 @@ export function readTelex(keys: string): Word {
   let letters = '';
   let accents = 0;
   let hasVowel = false;
-  for (let at = 0; at < keys.length; at++) {
+  for (let at = 0, {length} = keys; at < length; at++) {
     const key = keys[at] ?? '';
-    const tone = hasVowel ? TELEX_TONES[key] : undefined;
+    const tone = hasVowel ? TELEX_TONES.get(key) : undefined;
     if (tone !== undefined) {
       accents = (accents & ~TONES) | tone;
     } else if (key === 'w') {
@@ -72,8 +74,9 @@ export function looksLikeVni(keys: string): boolean {
 export function readVni(keys: string): Word {
   let letters = '';
   let accents = 0;
-  for (const key of keys) {
-    const accent = VNI_ACCENTS[key];
+  for (let at = 0, {length} = keys; at < length; at++) {
+    const key = keys[at] ?? '';
+    const accent = key <= '9' && VNI_ACCENTS[key];
     if (accent) accents |= accent;
     else letters += key;
   }

@@ -24,12 +24,15 @@ export function visitSimilarWords(
     const {start, end} = startingWith(words, text);
     for (let word = start; word < end; word++) visit(word);
   }
-  function holding(piece: string, {start, end}: Span): void {
-    let word = words.nextWith(piece, start);
-    while (word !== NONE && word < end) {
-      visit(word);
-      word = words.nextWith(piece, word + 1);
-    }
+  function holding(piece: string, among?: Span): void {
+    words.visitHolding(
+      piece,
+      word => {
+        visit(word);
+        return true;
+      },
+      among,
+    );
   }
 
   // From a slip in the second half back to one in the first letter.
@@ -38,7 +41,7 @@ export function visitSimilarWords(
   beginning(swap(typed, middle - 1));
   holding(typed.slice(middle), startingWith(words, typed.charAt(0)));
   beginning(swap(typed, 0));
-  holding(typed.slice(1), {start: 0, end: words.length});
+  holding(typed.slice(1));
 }
 
 /** The words of the names that are likely to have the other terms. */

@@ -16,10 +16,10 @@ function restAgrees(
 ): boolean {
   const spare = word.length - at - (typed.length - from);
   if (spare < 0 || (spare > 0 && !mayGoOn)) return false;
-  while (from < typed.length) {
-    if (typed[from++] !== word[at++]) return false;
-  }
-  return true;
+  return (
+    from >= typed.length ||
+    (typed[from] === word[at] && word.startsWith(typed.slice(from), at))
+  );
 }
 
 /** The one slip that makes `typed` of `word` or, if it may go on, of its start. */

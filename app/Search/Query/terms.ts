@@ -38,7 +38,7 @@ export function asBeginning({words}: SearchIndex, whole: Term): Term {
   const {letters, key, accents} = whole;
   const {start, end} =
     isKnown(whole) && key === letters
-      ? {start: whole.end, end: endOf(words, letters)}
+      ? {start: whole.end, end: endOf(words, letters, whole.end)}
       : startingWith(words, letters);
   return {letters, key, accents, start, end, isWhole: false};
 }

@@ -21,19 +21,23 @@ const MOST_BEGUN_WORDS = 3;
 
 /** Collects the indexed words that are one slip from a typed one. */
 class Suggestions {
+  private readonly seen: Uint8Array;
   private readonly found: {word: string; cost: number}[] = [];
 
   constructor(
     private readonly index: SearchIndex,
     private readonly typed: string,
     private readonly mayGoOn: boolean,
-  ) {}
+  ) {
+    this.seen = new Uint8Array(index.words.length);
+  }
 
   readonly consider = (position: number): void => {
+    if (this.seen[position]) return;
+    this.seen[position] = 1;
     const word = this.index.words.at(position);
     const slip = slipBetween(this.typed, word, this.mayGoOn);
     if (slip === Slip.none || word === this.typed) return;
-    if (this.found.some(earlier => earlier.word === word)) return;
     const inWhole = slipBetween(this.typed, word, false);
     const cost = inWhole === Slip.none ? Slip.none + slip : inWhole;
     this.found.push({word, cost});

@@ -81,6 +81,8 @@ export function splitWords(text: string): Word[] {
 
 export function joinLetters(words: {letters: string}[]): string {
   let joined = '';
-  for (const word of words) joined += word.letters;
+  for (let at = 0, {length} = words; at < length; at++) {
+    joined += words[at]?.letters ?? '';
+  }
   return joined;
 }

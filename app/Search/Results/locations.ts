@@ -61,9 +61,9 @@ function compile(index: SearchIndex, filter: SearchFilter): SomePassing {
   const profilePasses = profileTest(index, filter);
   const {accepts} = filter;
   return (row, unit, test) => {
-    let place = -1;
-    for (const floor of floorsByRow.at(row)) {
-      place++;
+    const floors = floorsByRow.at(row);
+    for (let place = 0, {length} = floors; place < length; place++) {
+      const floor = floors[place] ?? 0;
       if (floor < start) continue;
       if (floor >= end) break;
       const location = floorsByRow.start(row) + place;
