@@ -104,26 +104,36 @@ test(
       staff: cluster.through(node, mall.staff),
       executive: cluster.through(node, mall.executive),
     });
-    const KILL_AT = 200;
-    // Squared, so that the errands that take a few milliseconds are often cut too.
-    const headStart = fc
-      .noBias(fc.nat(100))
-      .map(percent => KILL_AT * (percent / 100) ** 2);
     const cut = [0, 0, 0];
 
-    for (const headStarts of fc.sample(
-      fc.tuple(headStart, headStart, headStart),
-      {seed: 6, numRuns: ROUNDS},
-    )) {
+    // Each errand starts so that the kill falls at a random point of it, or just after it.
+    const trial = through(await addMall(cluster));
+    const durations = await Promise.all(
+      (await prepareErrands(cluster, trial)).errands.map(async errand => {
+        const start = performance.now();
+        await errand(trial);
+        return performance.now() - start;
+      }),
+    );
+    const percent = fc.noBias(fc.nat(130));
+
+    for (const percents of fc.sample(fc.tuple(percent, percent, percent), {
+      seed: 6,
+      numRuns: ROUNDS,
+    })) {
+      const headStarts = durations.map(
+        (duration, index) => (duration * percents[index]) / 100,
+      );
+      const killAt = Math.max(...headStarts);
       const mall = through(await addMall(cluster));
       const {errands, expectEachOnce} = await prepareErrands(cluster, mall);
 
       const attempts = Promise.allSettled(
         errands.map((errand, index) =>
-          sleep(KILL_AT - headStarts[index]).then(() => errand(mall)),
+          sleep(killAt - headStarts[index]).then(() => errand(mall)),
         ),
       );
-      await sleep(KILL_AT);
+      await sleep(killAt);
       await node.signal('SIGKILL');
       (await attempts).forEach(
         ({status}, index) => (cut[index] += Number(status === 'rejected')),
