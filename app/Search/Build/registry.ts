@@ -5,7 +5,7 @@ export function registry<Value>(
   made: Value[];
   get: (key: string) => Value;
 } {
-  // On Hermes, an object finds a short text twice as fast as a Map does.
+  // On Hermes, an object finds a short text sooner than a Map does.
   const byKey = Object.create(null) as Record<string, Value | undefined>;
   const made: Value[] = [];
   return {

@@ -37,7 +37,10 @@ export function createVocabulary(): Vocabulary {
   // Names repeat the same few syllables, so each is taken apart only once.
   const seen = registry((text, serial): Chunk => {
     const words = splitWords(text);
-    return {serial, text, words: words.map(enter), letters: joinLetters(words)};
+    const only = words.length === 1 && words[0];
+    return only
+      ? {serial, text, words: [enter(only)], letters: only.letters}
+      : {serial, text, words: words.map(enter), letters: joinLetters(words)};
   });
   return {
     words: known.made,
@@ -74,7 +77,7 @@ export function* buildWordTable(
   texts: {chunks: Chunk[]}[],
   words: IndexedWord[],
 ): Steps<{chunks: FlatLists; users: FlatLists}> {
-  words.forEach(word => (word.next = word.last = 0));
+  for (const word of words) word.next = word.last = 0;
   const starts = new Int32Array(texts.length + 1);
   const count = (word: IndexedWord): number => word.next++;
   let total = 0;

@@ -39,8 +39,9 @@ function categoriesOfFew(
   inName: Term[],
 ): Uint8Array | undefined {
   const {nameWords, listingsOf, categoryIds} = index;
-  if (inName.every(term => countUsers(nameWords, term) > FEW_NAMES))
+  if (inName.every(term => countUsers(nameWords, term) > FEW_NAMES)) {
     return undefined;
+  }
   const isListed = new Uint8Array(categoryIds.length);
   visitCandidates(nameWords, inName, row => {
     for (const category of listingsOf(row)) isListed[category] = 1;

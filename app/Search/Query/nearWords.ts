@@ -1,7 +1,6 @@
 import {visitCandidates} from '../Find/candidates';
 import type {SearchIndex} from '../Format/layout';
 import {startingWith} from '../Format/sortedTexts';
-import {NONE} from '../Format/texts';
 import type {Span} from '../models';
 import type {Term} from './terms';
 

@@ -18,8 +18,9 @@ export function readRawKeys(index: SearchIndex, {terms}: Reading): Reading[] {
     const isVni = looksLikeVni(term.letters);
     const word = isVni ? readVni(term.letters) : readTelex(term.letters);
     if (!isAccented(word)) return term;
-    if (!isVni && !(isSyllable(word.letters) && looksLikeTelex(term.letters)))
+    if (!isVni && !(isSyllable(word.letters) && looksLikeTelex(term.letters))) {
       return term;
+    }
     const read = asWhole(index, word);
     const isLast = at === terms.length - 1;
     if (!isKnown(read) && !(isLast && isKnown(asBeginning(index, read)))) {
