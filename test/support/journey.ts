@@ -2,15 +2,13 @@ import {expect as expectOnPage} from '@playwright/test';
 import {inject, test} from 'vitest';
 import {servePreview} from '../../dev/preview/builtPreview';
 import {launchChromium, smallPhone} from '../../dev/preview/chromium';
+import {onComplaint} from '../../dev/preview/onComplaint';
 import {openSignedIn} from '../../dev/preview/openSignedIn';
 import {printErrors, startTestServer} from './testServer';
 
 const PATIENCE = 30_000;
 
 export const expect = expectOnPage.configure({timeout: PATIENCE});
-
-// The browser itself reports every refused request, which many journeys cause on purpose.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 
 /**
  * A test in Chromium against its own real server. It fails if the app logs a
@@ -50,13 +48,7 @@ export const journey = test.extend({
       });
       pages.push(page);
       page.setDefaultTimeout(PATIENCE);
-      page.on('pageerror', error => complaints.push(error.stack));
-      page.on('console', message => {
-        const serious = ['warning', 'error'].includes(message.type());
-        if (serious && !NETWORK_NOISE.test(message.text())) {
-          complaints.push(message.text());
-        }
-      });
+      onComplaint(page, text => complaints.push(text));
       await (as
         ? openSignedIn(page, preview.url, await as.session(), language)
         : page.goto(preview.url));
