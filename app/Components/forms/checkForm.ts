@@ -18,6 +18,16 @@ export interface ShownField {
 /** By field path, in the order in which they appeared. */
 export type ShownFields = Map<string, ShownField>;
 
+/** The nearest shown field at or above a path: `categoryIds` for `categoryIds.0`. */
+export function fieldHolding(
+  path: string,
+  shown: ShownFields,
+): string | undefined {
+  if (shown.has(path)) return path;
+  const end = path.lastIndexOf('.');
+  return end < 0 ? undefined : fieldHolding(path.slice(0, end), shown);
+}
+
 const BLANKS: unknown[] = ['', null, undefined];
 
 /** Changes `values`: a blank optional field gets the blank that its schema takes. */

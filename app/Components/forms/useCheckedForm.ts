@@ -13,7 +13,7 @@ import type {z} from 'zod';
 import {useFailureText} from '../../Locales/useFailureText';
 import {useProblemText} from '../../Locales/useProblemText';
 import {toFailure, type Failure} from '../../Models/Failure';
-import {checkForm, type ShownFields} from './checkForm';
+import {checkForm, fieldHolding, type ShownFields} from './checkForm';
 import type {Draft} from './useMayDiscard';
 
 /** The part of a form that its fields use. */
@@ -55,13 +55,15 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   const {isDirty} = form.formState;
 
   function showProblems(problems: Problems, lead: string): void {
-    for (const [name, problem] of Object.entries(problems)) {
+    for (const [path, problem] of Object.entries(problems)) {
       const message = problemText(problem);
-      if (shown.has(name)) form.setError(name as FieldPath<Values>, {message});
+      const name = fieldHolding(path, shown);
+      if (name) form.setError(name as FieldPath<Values>, {message});
       else form.setError('root', {message: `${lead} (${message})`});
     }
+    const faulty = Object.keys(problems).map(path => fieldHolding(path, shown));
     const [, first] =
-      Array.from(shown).find(([name]) => name in problems) ?? [];
+      Array.from(shown).find(([name]) => faulty.includes(name)) ?? [];
     first?.reveal();
   }
 

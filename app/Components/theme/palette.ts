@@ -17,7 +17,7 @@ export const tileColors = {
 };
 export type TileColor = keyof typeof tileColors;
 
-const light = {
+export const light = {
   dark: false,
   background: '#F5F5FC',
   surface: '#FFFFFF',
@@ -31,7 +31,6 @@ const light = {
   primary: brand.indigo,
   onPrimary: '#FFFFFF',
   danger: '#B9232F',
-  pressed: 'rgba(75, 72, 214, 0.10)',
   scrim: 'rgba(17, 17, 43, 0.48)',
   shadow:
     '0 1px 2px rgba(35, 33, 110, 0.05), 0 4px 14px rgba(35, 33, 110, 0.06)',
@@ -48,7 +47,7 @@ const light = {
 
 export type Palette = typeof light;
 
-const dark: Palette = {
+export const dark: Palette = {
   dark: true,
   background: '#0F1020',
   surface: '#1B1C33',
@@ -60,7 +59,6 @@ const dark: Palette = {
   primary: '#AEADFF',
   onPrimary: '#17154F',
   danger: '#FF9FA4',
-  pressed: 'rgba(174, 173, 255, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.64)',
   shadow: '0 1px 2px rgba(0, 0, 0, 0.4)',
   tones: {

@@ -121,6 +121,10 @@ test.each([
     'This is already in use',
   ],
   [
+    {code: 'invalid_input', fields: {'trade.0': {code: 'unknown_record'}}},
+    'This is not available. Choose another',
+  ],
+  [
     {code: 'invalid_input', fields: {centerId: {code: 'required'}}},
     /Some details are not valid/,
   ],
