@@ -15,7 +15,7 @@ function siblingUrl(url: string, database: string): string {
   return Object.assign(new URL(url), {pathname: `/${database}`}).href;
 }
 
-async function administer(
+export async function administer(
   url: string,
   work: (pool: Pool, database: string) => Promise<unknown>,
 ): Promise<void> {

@@ -7,7 +7,7 @@ import {createHttpApp} from './http/createHttpApp';
 import {startLiveHub} from './http/liveHub';
 import type {Context} from './platform/context';
 import {OperatorError} from './platform/errors';
-import {startJobs} from './platform/jobs';
+import {runJobs} from './platform/jobs';
 
 const DRAIN_LIMIT = 20 * SECOND;
 
@@ -41,12 +41,14 @@ export async function serve(ctx: Context): Promise<RunningServer> {
     );
   });
   const live = startLiveHub(ctx, server);
-  const jobs = await startJobs(ctx, allJobs, runDailyJob);
+  const stopping = new AbortController();
+  const working = runJobs(ctx, allJobs, runDailyJob, stopping.signal);
 
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([drain(server), live.stop(), jobs.stop()]);
+      stopping.abort();
+      await Promise.all([drain(server), live.stop(), working]);
       await ctx.pool.end();
     },
   };

@@ -1,3 +1,6 @@
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {SECOND} from '@sanh/common/rules/dates';
 import {sql} from 'drizzle-orm';
 import {
   Logger,
@@ -45,7 +48,7 @@ export function queueOptions({pool, log}: Context): RunnerOptions {
   };
 }
 
-export function startJobs(
+function startWorkers(
   ctx: Context,
   jobs: readonly Job[],
   daily: DailyStep,
@@ -63,9 +66,31 @@ export function startJobs(
     ...queueOptions(ctx),
     concurrency: 4,
     noHandleSignals: true,
+    // Unbatched, a job's outcome is written unawaited, and a failed write ends the process.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     crontab: `${ctx.settings.DAILY_JOB_CRON} daily ?max=3`,
     taskList: Object.fromEntries(
       [...jobs, {name: 'daily', run: daily}].map(asTask),
     ),
   });
+}
+
+/** Works through the queue until aborted. A database outage stops the workers, so they are started anew. */
+export async function runJobs(
+  ctx: Context,
+  jobs: readonly Job[],
+  daily: DailyStep,
+  signal: AbortSignal,
+): Promise<void> {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const workers = await startWorkers(ctx, jobs, daily);
+      if (await Promise.race([workers.promise, aborted]))
+        return await workers.stop();
+    } catch (err) {
+      ctx.log.warn({err}, 'Cannot work on the job queue');
+    }
+    await sleep(SECOND);
+  }
 }

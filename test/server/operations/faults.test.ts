@@ -1,7 +1,10 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {deliveryEndpoints} from '@sanh/common/api/deliveryEndpoints';
 import {leaseEndpoints} from '@sanh/common/leases/endpoints';
 import {addDays} from '@sanh/common/rules/dates';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
+import {administer} from '../../../dev/databases';
 import {startCluster} from '../../support/cluster';
 import {draftLease, reread, sentLease} from '../../support/leases';
 import {listenAs} from '../../support/live';
@@ -73,5 +76,45 @@ test('after losing every database connection and SMTP, the server recovers and t
   await cluster.mail.restart();
   await expect
     .poll(() => mailTo(cluster, mall.tenantUser), {timeout: 40_000})
+    .toHaveLength(1);
+});
+
+test('a database that goes down in the middle of a job stops neither the server nor later jobs', async () => {
+  const cluster = await startCluster();
+  const [mall, later] = [await addMall(cluster), await addMall(cluster)];
+  const allowConnections = allowed =>
+    administer(cluster.settings.DATABASE_URL, async (pool, database) => {
+      await pool.query(
+        `alter database ${database} allow_connections ${allowed}`,
+      );
+      if (allowed) return;
+      await pool.query(
+        'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1 and usename = current_user',
+        [database],
+      );
+    });
+  const health = async () => (await fetch(`${cluster.url}/health`)).status;
+
+  await cluster.mail.stop();
+  const silentSmtp = createServer().listen(
+    new URL(cluster.mail.url).port,
+    '127.0.0.1',
+  );
+  onTestFinished(() => silentSmtp.close());
+  const [[sending]] = await Promise.all([
+    once(silentSmtp, 'connection'),
+    sentLease(cluster, mall),
+  ]);
+  await allowConnections(false);
+  sending.end('421 Going down\r\n');
+  await once(silentSmtp.close(), 'close');
+  for (let probe = 0; probe < 20; probe++)
+    expect(await health()).toBeGreaterThanOrEqual(500);
+
+  await Promise.all([allowConnections(true), cluster.mail.restart()]);
+  await expect.poll(health).toBe(200);
+  await sentLease(cluster, later);
+  await expect
+    .poll(() => mailTo(cluster, later.tenantUser), {timeout: 40_000})
     .toHaveLength(1);
 });
