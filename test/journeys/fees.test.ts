@@ -5,6 +5,7 @@ import {startFinanceSystem} from '../../dev/standIns/finance/financeSystem';
 import {addInvoice} from '../support/fees';
 import {expect, journey, setSwitches} from '../support/journey';
 import {addLease, addMall} from '../support/records';
+import {restart} from './steps/gestures';
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
 const card = (page, text) => page.getByRole('button').filter({hasText: text});
@@ -68,7 +69,7 @@ journey(
     await expect(card(page, number)).toContainText('Issued');
 
     server.clock.advance(MINUTE);
-    await page.reload();
+    await restart(page);
     await expect(card(await openFees(page), number)).toContainText('Overdue');
   },
 );

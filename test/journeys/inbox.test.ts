@@ -4,7 +4,14 @@ import {noticeFields} from '../support/inbox';
 import {expect, journey, setSwitches} from '../support/journey';
 import {sentLease} from '../support/leases';
 import {addMall} from '../support/records';
-import {agree, fill, openFromHome, press, shown} from './steps/gestures';
+import {
+  agree,
+  fill,
+  openFromHome,
+  press,
+  restart,
+  shown,
+} from './steps/gestures';
 
 const unreadDots = page => page.getByRole('img', {name: 'Unread'});
 
@@ -60,7 +67,7 @@ journey(
     await shown(page, 'Tiếng Việt').click();
     await expect(page.getByRole('heading', {name: 'Cài đặt'})).toBeVisible();
     await setSwitches(page, {offline: true});
-    await page.reload();
+    await restart(page);
 
     await press(page, 'Trung tâm', 'tab');
     await expect(shown(page, 'Quán cà phê')).toBeVisible();

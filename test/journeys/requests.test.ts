@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import {expect, journey, setSwitches} from '../support/journey';
 import {addLease, addMall, jpeg} from '../support/records';
 import {addRequest} from '../support/requests';
-import {agree, fill, press, shown} from './steps/gestures';
+import {agree, fill, press, restart, shown} from './steps/gestures';
 import {addPhotos} from './steps/photos';
 
 const description = 'Cửa cuốn bị kẹt, không đóng được.';
@@ -35,7 +35,7 @@ journey(
     await expect(shown(page, 'No requests yet')).toBeVisible();
 
     await setSwitches(page, {offline: true});
-    await page.reload();
+    await restart(page);
     await openRequests(page);
     await press(page, 'New request');
     await expect(page.getByRole('textbox', {name: 'Unit'})).toHaveValue(
@@ -58,7 +58,7 @@ journey(
     await press(page, 'Send request');
     await expect(shown(page, 'Queued')).toBeVisible();
 
-    await page.reload();
+    await restart(page);
     await openRequests(page);
     await expect(shown(page, 'Queued')).toBeVisible();
     expect(await requestsOf(mall)).toEqual([]);

@@ -9,7 +9,7 @@ import {sampleCsvs} from '../support/directory';
 import {expect, journey, setSwitches} from '../support/journey';
 import {jpeg} from '../support/records';
 import {asFiles, importFiles, open} from './steps/directory';
-import {press, shown} from './steps/gestures';
+import {press, restart, shown} from './steps/gestures';
 
 const files = asFiles(sampleCsvs());
 
@@ -23,7 +23,7 @@ journey(
   async ({server, openPhone}) => {
     const page = await openPhone({as: await addUser(server, 'executive')});
     await importFiles(page, files);
-    await page.reload();
+    await restart(page);
     await openCenters(page);
 
     await page.getByRole('searchbox').pressSequentially('dong ho hoa binh');
@@ -46,7 +46,7 @@ journey(
     await expect(shown(page, 'Floor L1 · Unit L1-01')).toBeVisible();
 
     await setSwitches(page, {offline: true});
-    await page.reload();
+    await restart(page);
     await openCenters(page);
     await expect(page.getByText(/^Offline/)).toBeVisible();
     await press(page, 'coffee', 'link');
@@ -89,7 +89,7 @@ journey(
     await expect(image).toHaveJSProperty('naturalWidth', 800);
 
     await setSwitches(page, {offline: true});
-    await page.reload();
+    await restart(page);
     await openCenters(page);
     await open(page, 'Sen Hồng Plaza');
     await open(page, 'Floor L1');

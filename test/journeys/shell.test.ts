@@ -1,5 +1,6 @@
 import {expect, journey, setSwitches} from '../support/journey';
 import {addMall} from '../support/records';
+import {restart} from './steps/gestures';
 
 journey(
   'a stakeholder has three tabs, and stays signed in through an offline restart',
@@ -13,7 +14,7 @@ journey(
     ]);
 
     await setSwitches(page, {offline: true});
-    await page.reload();
+    await restart(page);
     const banner = page.getByText(
       /^Offline – showing saved data from .*\d\d:\d\d$/,
     );

@@ -17,7 +17,14 @@ import {
   reachHome,
   signIn,
 } from './steps/accounts';
-import {agree, fill, pickSeveral, press, shown} from './steps/gestures';
+import {
+  agree,
+  fill,
+  pickSeveral,
+  press,
+  restart,
+  shown,
+} from './steps/gestures';
 
 const tapLink = (page, link) =>
   page.evaluate(hash => void (globalThis.location.hash = hash), link);
@@ -38,7 +45,7 @@ journey(
     await page.getByRole('button', {name: 'Tiếng Việt'}).click();
     const home = page.getByRole('tab', {name: 'Trang chủ', selected: true});
     await expect(home).toBeVisible();
-    await page.reload();
+    await restart(page);
     await expect(home).toBeVisible();
   },
 );
@@ -93,7 +100,7 @@ journey(
     const {staff, center} = await addMall(server);
     const page = await openPhone();
     await page.clock.install();
-    await page.reload();
+    await restart(page);
     await signIn(page, server, staff);
     await press(page, 'Tenants');
     await press(page, 'Add tenant');
@@ -114,7 +121,7 @@ journey(
     await expect(shown(page, center.name)).toBeVisible();
 
     await setSwitches(page, {offline: false});
-    await page.reload();
+    await restart(page);
     await signIn(page, server, staff);
     await press(page, 'Tenants');
     await press(page, 'Add tenant');

@@ -23,9 +23,25 @@ export async function pickSeveral(page, label, names) {
   await press(page, 'Done');
 }
 
+/** A reload aborts the writes under way, so it waits behind them with a read. */
+export async function restart(page) {
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        globalThis.indexedDB.open('sanh').onsuccess = ({target}) => {
+          target.result
+            .transaction('storage')
+            .objectStore('storage')
+            .count().onsuccess = () => resolve();
+        };
+      }),
+  );
+  await page.reload();
+}
+
 /** From any screen: restarts the app, and presses one of Home's buttons. */
 export async function openFromHome(page, name) {
-  await page.reload();
+  await restart(page);
   await press(page, name);
 }
 

@@ -1,5 +1,5 @@
 import {expect} from '../../support/journey';
-import {fill, pick, press, shown} from './gestures';
+import {fill, pick, press, restart, shown} from './gestures';
 
 // Each step works in English, and starts on the lease's detail unless it says otherwise.
 
@@ -7,7 +7,7 @@ export const button = (page, name) =>
   page.getByRole('button', {name, exact: true});
 
 async function openTab(page, name) {
-  await page.reload();
+  await restart(page);
   await page.getByRole('tab', {name}).click();
 }
 
