@@ -58,10 +58,12 @@ export function attach(button: ParseKeys, file: URL): Gesture {
   };
 }
 
-export const scrollToEnd: Gesture = async page => {
-  await foreground(page).hover();
-  await page.mouse.wheel(0, 100_000);
-};
+export const scrollToEnd: Gesture = page =>
+  page
+    .getByTestId('pdf-pages')
+    .locator('canvas')
+    .last()
+    .scrollIntoViewIfNeeded();
 
 export const goOffline: Gesture = page =>
   page.evaluate(() =>

@@ -38,7 +38,7 @@ const parties = start(leaseParties);
 const Settings = Home.go('home.settings');
 const Centers = Home.go('shell.tabs.centers');
 const CenterDetail = Centers.go(named(CENTER));
-const StoreDetail = CenterDetail.go(
+const pinned = CenterDetail.go(
   enter('search.placeholderWithin', STORE),
   named(STORE),
 );
@@ -53,6 +53,7 @@ const InvoiceDetail = Fees.go(
   card('fees.status.overdue'),
 );
 const Requests = parties.go('shell.tabs.requests');
+const NewRequest = Requests.for(tenantsOnly).go('requests.new');
 const Inbox = Home.go('shell.tabs.inbox');
 const threads = Inbox.for(leaseParties).go('inbox.tabs.threads');
 const Brands = parties.go('home.shortcuts.Brands');
@@ -97,8 +98,8 @@ export const tour: Tour = {
   Centers_noResults: Centers.go(enter('search.placeholder', 'zzzz')),
   CenterDetail,
   FloorPlan: CenterDetail.go(named('L1')),
-  FloorPlan_store: StoreDetail.go('search.plan.show'),
-  StoreDetail,
+  FloorPlan_store: pinned,
+  StoreDetail: pinned.go('search.plan.details'),
 
   Leases,
   Leases_history: Leases.go('leases.list.history'),
@@ -126,10 +127,14 @@ export const tour: Tour = {
   PayInvoice: InvoiceDetail.for(tenantsOnly).go('fees.pay.action'),
 
   Requests,
-  RequestDetail: Requests,
+  Requests_offline: Requests.go(goOffline, 'requests.status.rejected'),
+  RequestDetail: Requests.go(card('requests.status.in_progress')),
+  NewRequest,
+  NewRequest_errors: NewRequest.go('requests.send'),
   Inbox,
   Inbox_notifications: Inbox.for(leaseParties).go('inbox.tabs.notifications'),
   Inbox_threads: threads,
+  Inbox_newMessage: threads.go('messages.new'),
   Thread: threads.go(named('Sen Hồng')),
   Notice: Inbox.go(named('/')),
   NoticeEditor: office.go('home.shortcuts.NoticeEditor'),
