@@ -3,7 +3,7 @@ import {parseDate} from '@sanh/common/rules/typedInput';
 import {useState, type ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {CalendarModal} from './CalendarModal';
+import {CalendarSheet} from './CalendarSheet';
 import {DIGITS_AND_SEPARATORS} from './keyboards';
 import {ParsedField, type ParsedFieldProps} from './ParsedField';
 
@@ -31,7 +31,7 @@ export function DateField<Values extends FieldValues>(
         {...props}
       />
       {picking && (
-        <CalendarModal
+        <CalendarSheet
           title={props.label}
           date={field.value}
           onPick={field.onChange}

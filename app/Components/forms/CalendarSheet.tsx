@@ -1,12 +1,11 @@
 import {MINUTE, type IsoDate} from '@sanh/common/rules/dates';
 import {useState, type ReactElement} from 'react';
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-} from 'react-native-paper-dates';
+import {StyleSheet, View} from 'react-native';
+import {Calendar, enGB, registerTranslation} from 'react-native-paper-dates';
 import {useLanguage} from '../../Locales/useLanguage';
 import {calendar} from '../../Locales/vi/calendar';
+import {Sheet} from '../layout/Sheet';
+import {space} from '../theme/tokens';
 
 interface Props {
   title: string;
@@ -27,12 +26,13 @@ function dayOf(local: Date): IsoDate {
     .slice(0, 10);
 }
 
-export function CalendarModal({
+export function CalendarSheet({
   title,
   date,
   onPick,
   onClose,
 }: Props): ReactElement {
+  const locale = locales[useLanguage()];
   const [initial] = useState(() =>
     date ? new Date(`${date}T12:00:00`) : undefined,
   );
@@ -43,17 +43,21 @@ export function CalendarModal({
   }
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={locales[useLanguage()]}
-      label={title}
-      date={initial}
-      startWeekOnMonday
-      allowEditing={false}
-      onChange={pick}
-      onConfirm={pick}
-      onDismiss={onClose}
-    />
+    <Sheet visible title={title} onClose={onClose}>
+      <View style={styles.month}>
+        <Calendar
+          mode="single"
+          locale={locale}
+          date={initial}
+          startWeekOnMonday
+          onChange={pick}
+        />
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The calendar fills what it is given: this is a month of six weeks.
+  month: {height: 436, marginHorizontal: -space.md},
+});
