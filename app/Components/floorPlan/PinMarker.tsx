@@ -23,6 +23,11 @@ const DROP_PATH = 'M16 41C11 32 2 25 2 16a14 14 0 0 1 28 0c0 9-9 16-14 25z';
 // A plan is a light picture in dark mode too, so these colours do not follow the theme.
 const OUTLINE = {stroke: brand.white, strokeWidth: 2};
 
+/** Given a second line, a long first word would be split instead of cut short. */
+function linesFor(label: string): number {
+  return /^\S{1,9}\s/.test(label) ? 2 : 1;
+}
+
 export function PinMarker({
   pin,
   target,
@@ -66,7 +71,7 @@ export function PinMarker({
             <Typography
               variant="micro"
               centered
-              numberOfLines={2}
+              numberOfLines={linesFor(pin.label)}
               allowFontScaling={false}
               style={[styles.label, highlighted && styles.highlightedLabel]}>
               {pin.label}
