@@ -1,5 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {InvoiceStatus} from '@sanh/common/fees/models';
+import type {UnreadCounts} from '@sanh/common/inbox/endpoints';
+import type {LeaseStatus} from '@sanh/common/leases/status';
+import type {RequestStatus} from '@sanh/common/requests/status';
 import type {AccountRoutes} from '../Screens/Accounts/routes';
 import type {BrandRoutes} from '../Screens/Brands/routes';
 import type {CenterRoutes} from '../Screens/Centers/routes';
@@ -18,10 +21,13 @@ import type {TenantRoutes} from '../Screens/Tenants/routes';
 export type TabRoutes = {
   Home: undefined;
   Centers: undefined;
-  Leases: undefined;
+  Leases:
+    | {view?: 'open' | 'history'; status?: LeaseStatus; search?: string}
+    | undefined;
   Fees: {view?: 'invoices' | 'payments'; status?: InvoiceStatus} | undefined;
-  Requests: undefined;
-  Inbox: undefined;
+  Requests:
+    {filter?: RequestStatus | 'open' | 'all'; centerId?: string} | undefined;
+  Inbox: {folder?: keyof UnreadCounts} | undefined;
 };
 
 type ShellRoutes = {

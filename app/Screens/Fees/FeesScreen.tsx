@@ -1,26 +1,18 @@
-import {
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-  type RouteProp,
-} from '@react-navigation/native';
 import {invoiceEndpoints} from '@sanh/common/fees/endpoints';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SubTabs} from '../../Components/controls/SubTabs';
 import {useMayCall} from '../../Hooks/useSession';
-import type {Routes, TabRoutes} from '../../Navigation/routes';
+import {useAppNavigation} from '../../Navigation/useAppNavigation';
 import {useHeaderAction} from '../../Navigation/useHeaderAction';
+import {useTabParams} from '../../Navigation/useTabParams';
 import {InvoiceList} from './InvoiceList';
 import {PaymentHistory} from './PaymentHistory';
 
 export function FeesScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation =
-    useNavigation<NavigationProp<Routes & TabRoutes, 'Fees'>>();
-  // Kept in the route, so that Home can link to one status.
-  const {view = 'invoices', status} =
-    useRoute<RouteProp<TabRoutes, 'Fees'>>().params ?? {};
+  const navigation = useAppNavigation();
+  const [{view = 'invoices', status}, show] = useTabParams<'Fees'>();
 
   useHeaderAction(
     {
@@ -34,7 +26,7 @@ export function FeesScreen(): ReactElement {
   const views = (
     <SubTabs
       value={view}
-      onChange={picked => navigation.setParams({view: picked})}
+      onChange={picked => show({view: picked})}
       options={[
         {value: 'invoices', label: t('fees.invoices')},
         {value: 'payments', label: t('fees.paymentHistory')},
@@ -47,7 +39,7 @@ export function FeesScreen(): ReactElement {
     <InvoiceList
       header={views}
       status={status}
-      onFilter={picked => navigation.setParams({status: picked})}
+      onFilter={picked => show({status: picked})}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {HomeSummary} from '@sanh/common/dashboard/models';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,13 +23,14 @@ export function SummaryTiles({summary}: Props): ReactElement {
   const {role} = useUser();
   const awaiting = summary?.awaitingMySignature;
 
-  function openTab(screen: keyof TabRoutes): void {
-    navigation.navigate('Tabs', {screen});
+  function openTab(tab: NavigatorScreenParams<TabRoutes>): void {
+    navigation.navigate('Tabs', tab);
   }
 
   function openContracts(): void {
+    const status = summary?.unsignedContracts ? 'pending_signature' : undefined;
     if (role === 'executive' && awaiting) navigation.navigate('Countersign');
-    else openTab('Leases');
+    else openTab({screen: 'Leases', params: {status}});
   }
 
   return (
@@ -39,7 +41,7 @@ export function SummaryTiles({summary}: Props): ReactElement {
           caption={t('home.findStoreHint')}
           icon="store-search-outline"
           color="indigo"
-          onPress={() => openTab('Centers')}
+          onPress={() => openTab({screen: 'Centers'})}
         />
       ) : (
         <>
@@ -67,7 +69,9 @@ export function SummaryTiles({summary}: Props): ReactElement {
               caption={t('home.notYetResolved')}
               icon="wrench-outline"
               color="amber"
-              onPress={() => openTab('Requests')}
+              onPress={() =>
+                openTab({screen: 'Requests', params: {filter: 'open'}})
+              }
             />
           </Row>
         </>
@@ -78,7 +82,7 @@ export function SummaryTiles({summary}: Props): ReactElement {
         figure={countText(summary?.unreadNotices)}
         icon="bullhorn-outline"
         color="blue"
-        onPress={() => openTab('Inbox')}
+        onPress={() => openTab({screen: 'Inbox', params: {folder: 'notices'}})}
       />
     </View>
   );

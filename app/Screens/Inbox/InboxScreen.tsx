@@ -1,17 +1,16 @@
-import {noticeEndpoints, type UnreadCounts} from '@sanh/common/inbox/endpoints';
+import {noticeEndpoints} from '@sanh/common/inbox/endpoints';
 import {threadEndpoints} from '@sanh/common/messages/endpoints';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SubTabs} from '../../Components/controls/SubTabs';
 import {useMayCall} from '../../Hooks/useSession';
 import {useAppNavigation} from '../../Navigation/useAppNavigation';
 import {useHeaderAction} from '../../Navigation/useHeaderAction';
+import {useTabParams} from '../../Navigation/useTabParams';
 import {useUnreadCountsQuery} from '../../Services/inboxService';
 import {ThreadList} from '../Messages/ThreadList';
 import {NoticeList} from './NoticeList';
 import {NotificationList} from './NotificationList';
-
-type Folder = keyof UnreadCounts;
 
 const lists = {
   notices: NoticeList,
@@ -22,7 +21,7 @@ const lists = {
 export function InboxScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const [folder, setFolder] = useState<Folder>('notices');
+  const [{folder = 'notices'}, show] = useTabParams<'Inbox'>();
   const {data: unread} = useUnreadCountsQuery({});
   const hasPersonalMail = useMayCall(threadEndpoints.list);
   useHeaderAction(
@@ -41,7 +40,13 @@ export function InboxScreen(): ReactElement {
   );
   return (
     <List
-      header={<SubTabs options={options} value={folder} onChange={setFolder} />}
+      header={
+        <SubTabs
+          options={options}
+          value={folder}
+          onChange={picked => show({folder: picked})}
+        />
+      }
     />
   );
 }

@@ -1,10 +1,6 @@
 import {leaseEndpoints} from '@sanh/common/leases/endpoints';
-import {
-  historyStatuses,
-  openStatuses,
-  type LeaseStatus,
-} from '@sanh/common/leases/status';
-import {useState, type ReactElement} from 'react';
+import {historyStatuses, openStatuses} from '@sanh/common/leases/status';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipBar} from '../../Components/controls/ChipBar';
 import {FilterChip} from '../../Components/controls/FilterChip';
@@ -15,6 +11,7 @@ import {useMayCall} from '../../Hooks/useSession';
 import {useSettled} from '../../Hooks/useSettled';
 import {useAppNavigation} from '../../Navigation/useAppNavigation';
 import {useHeaderAction} from '../../Navigation/useHeaderAction';
+import {useTabParams} from '../../Navigation/useTabParams';
 import {useLeasesInfiniteQuery} from '../../Services/leaseService';
 import {LeaseCard} from './LeaseCard';
 
@@ -22,9 +19,7 @@ export function LeasesScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const manages = useMayCall(leaseEndpoints.create);
-  const [view, setView] = useState<'open' | 'history'>('open');
-  const [status, setStatus] = useState<LeaseStatus>();
-  const [search, setSearch] = useState('');
+  const [{view = 'open', status, search = ''}, show] = useTabParams<'Leases'>();
   const query = useSettled(search.trim()) || undefined;
   const leases = useLeasesInfiniteQuery({view, status, query});
 
@@ -41,8 +36,7 @@ export function LeasesScreen(): ReactElement {
   );
 
   function toggleHistory(): void {
-    setView(inHistory ? 'open' : 'history');
-    setStatus(undefined);
+    show({view: inHistory ? 'open' : 'history', status: undefined});
   }
 
   function empty(): ReactElement {
@@ -84,14 +78,14 @@ export function LeasesScreen(): ReactElement {
           {manages && (
             <SearchBox
               value={search}
-              onChange={setSearch}
+              onChange={typed => show({search: typed})}
               placeholder={t('leases.list.search')}
             />
           )}
           <ChipBar
             label={t('leases.list.status')}
             value={status}
-            onChange={setStatus}
+            onChange={picked => show({status: picked})}
             options={[
               {value: undefined, label: t('general.all')},
               ...statuses.map(value => ({

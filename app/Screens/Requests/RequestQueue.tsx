@@ -1,24 +1,25 @@
 import {requestStatus} from '@sanh/common/requests/status';
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useLayoutEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipBar} from '../../Components/controls/ChipBar';
+import {PickChip} from '../../Components/controls/PickChip';
 import {EmptyState} from '../../Components/feedback/EmptyState';
 import {PagedList} from '../../Components/lists/PagedList';
 import {useCenterOptions} from '../../Hooks/Directory/useCenterOptions';
 import {useMyCenters} from '../../Hooks/Directory/useCenters';
 import {useAppNavigation} from '../../Navigation/useAppNavigation';
+import {useTabParams} from '../../Navigation/useTabParams';
 import {useRequestsInfiniteQuery} from '../../Services/requestService';
-import {PickChip} from '../Centers/finder/PickChip';
 import {RequestCard} from './RequestCard';
 
-const filters = ['open', ...requestStatus.options, undefined] as const;
+const filters = ['open', ...requestStatus.options, 'all'] as const;
 
 export function RequestQueue(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const centers = useCenterOptions(useMyCenters());
-  const [status, setStatus] = useState<(typeof filters)[number]>('open');
-  const [centerId, setCenterId] = useState<string>();
+  const [{filter = 'open', centerId}, show] = useTabParams<'Requests'>();
+  const status = filter === 'all' ? undefined : filter;
   const query = useRequestsInfiniteQuery({status, centerId});
 
   useLayoutEffect(() => {
@@ -31,11 +32,13 @@ export function RequestQueue(): ReactElement {
       header={
         <ChipBar
           label={t('requests.statusFilter')}
-          value={status}
-          onChange={setStatus}
+          value={filter}
+          onChange={picked => show({filter: picked})}
           options={filters.map(value => ({
             value,
-            label: value ? t(`requests.status.${value}`) : t('general.all'),
+            label: t(
+              value === 'all' ? 'general.all' : `requests.status.${value}`,
+            ),
           }))}>
           {centers.length > 1 && (
             <PickChip
@@ -44,7 +47,7 @@ export function RequestQueue(): ReactElement {
               anyLabel={t('requests.allCenters')}
               options={centers}
               value={centerId}
-              onChange={setCenterId}
+              onChange={picked => show({centerId: picked})}
             />
           )}
         </ChipBar>

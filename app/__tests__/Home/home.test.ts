@@ -1,5 +1,7 @@
 import {dashboardEndpoints} from '@sanh/common/dashboard/endpoints';
 import {invoiceEndpoints} from '@sanh/common/fees/endpoints';
+import {leaseEndpoints} from '@sanh/common/leases/endpoints';
+import {requestEndpoints} from '@sanh/common/requests/endpoints';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {anInvoice} from '../support/invoices';
 import {aUser, createPhone, wait} from '../support/phone';
@@ -20,6 +22,13 @@ async function openHome(role, summary = {}) {
   return phone;
 }
 
+async function tap(element) {
+  fireEvent.press(element);
+  await wait(1000);
+}
+
+const openTab = name => tap(screen.getByLabelText(new RegExp(`^${name}, tab`)));
+
 test('a tenant sees what is left of the next fee', async () => {
   await openHome('tenant', {
     nextFee: anInvoice({status: 'overdue', paidAmount: 9_000_000}),
@@ -34,6 +43,50 @@ test('a hundred overdue invoices read 99+, and lead staff to that filter', async
   fireEvent.press(screen.getByText('99+'));
   await wait(100);
   expect(client.inputsOf(invoiceEndpoints.list)).toEqual([{status: 'overdue'}]);
+});
+
+test('the contracts tile leads to those pending, whatever Leases last showed', async () => {
+  const {client} = await openHome('staff', {unsignedContracts: 2});
+  await openTab('Leases');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Sen');
+  await tap(screen.getByText('History'));
+  expect(client.inputsOf(leaseEndpoints.list).at(-1)).toEqual({
+    view: 'history',
+    query: 'Sen',
+  });
+
+  await openTab('Home');
+  await tap(screen.getByText('Unsigned contracts'));
+  expect(client.inputsOf(leaseEndpoints.list).at(-1)).toEqual({
+    view: 'open',
+    status: 'pending_signature',
+  });
+});
+
+test.each(['tenant', 'staff'])(
+  'the requests tile leads a %s to the open ones, every time',
+  async role => {
+    const {client} = await openHome(role, {openRequests: 3});
+    await tap(screen.getByText('Open requests'));
+    expect(client.inputsOf(requestEndpoints.list)).toEqual([{status: 'open'}]);
+    await tap(screen.getByText('All'));
+    expect(client.inputsOf(requestEndpoints.list).at(-1)).toEqual({});
+
+    await openTab('Home');
+    await tap(screen.getByText('Open requests'));
+    expect(screen.getByRole('radio', {name: 'Open'})).toBeChecked();
+  },
+);
+
+test('the notices tile leads to Notices, whatever the Inbox last showed', async () => {
+  await openHome('tenant', {unreadNotices: 1});
+  await openTab('Inbox');
+  await tap(screen.getByText('Messages'));
+  expect(screen.getByRole('tab', {name: 'Messages'})).toBeSelected();
+
+  await openTab('Home');
+  await tap(screen.getByText('Unread notices'));
+  expect(screen.getByRole('tab', {name: 'Notices'})).toBeSelected();
 });
 
 test.each([

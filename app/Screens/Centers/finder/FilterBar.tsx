@@ -2,12 +2,12 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilterChip} from '../../../Components/controls/FilterChip';
 import {HeaderAction} from '../../../Components/controls/HeaderAction';
+import {PickChip} from '../../../Components/controls/PickChip';
 import {Shelf} from '../../../Components/layout/Shelf';
 import {useCategoryOptions} from '../../../Hooks/Directory/useCategories';
 import {useCenterOptions} from '../../../Hooks/Directory/useCenterOptions';
 import type {Guide} from '../../../Services/Directory/guide';
 import {useWording} from '../parts/useWording';
-import {PickChip} from './PickChip';
 import type {Filters} from './useFilters';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {FilterChip} from '../../../Components/controls/FilterChip';
-import type {Option} from '../../../Components/controls/Option';
-import type {GlyphName} from '../../../Components/display/Glyph';
-import {PickSheet} from '../../../Components/forms/PickSheet';
+import {FilterChip} from './FilterChip';
+import type {Option} from './Option';
+import type {GlyphName} from '../display/Glyph';
+import {PickSheet} from '../forms/PickSheet';
 
 interface Props {
   title: string;
