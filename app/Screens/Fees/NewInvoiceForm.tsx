@@ -10,7 +10,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailLines} from '../../Components/display/DetailLines';
 import {FactRow} from '../../Components/display/FactRow';
-import {useConfirm} from '../../Components/feedback/useConfirm';
 import {useToast} from '../../Components/feedback/useToast';
 import {ChoiceField} from '../../Components/forms/ChoiceField';
 import {DateField} from '../../Components/forms/DateField';
@@ -48,7 +47,6 @@ export function NewInvoiceForm({lease}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const monthName = useMonthName();
-  const confirm = useConfirm();
   const toast = useToast();
   const navigation = useAppNavigation();
   const online = useOnline();
@@ -71,17 +69,10 @@ export function NewInvoiceForm({lease}: Props): ReactElement {
     ? '–'
     : format.vnd(invoiceSums(lines, vatRate).total);
 
-  async function submit(terms: InvoiceTerms): Promise<boolean> {
-    const agreed = await confirm({
-      title: t('fees.issue.question', {total}),
-      message: t('fees.issue.consequence'),
-      action: t('fees.issue.agree'),
-    });
-    if (!agreed) return false;
+  async function submit(terms: InvoiceTerms): Promise<void> {
     const {id} = await issue(terms).unwrap();
     navigation.replace('InvoiceDetail', {id});
     toast(t('fees.issue.done'));
-    return true;
   }
 
   return (
@@ -94,6 +85,11 @@ export function NewInvoiceForm({lease}: Props): ReactElement {
             form={form}
             label={t('fees.issue.action')}
             disabled={!online}
+            ask={() => ({
+              title: t('fees.issue.question', {total}),
+              message: t('fees.issue.consequence'),
+              action: t('fees.issue.agree'),
+            })}
             onSubmit={submit}
           />
         </>
