@@ -6,6 +6,7 @@ import {Glyph, type GlyphName} from '../display/Glyph';
 import {Typography} from '../display/Typography';
 import {usePalette, type Tone} from '../theme/palette';
 import {radius, space} from '../theme/tokens';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -32,9 +33,11 @@ export function Callout({
   action,
 }: Props): ReactElement {
   const {wash} = usePalette().tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.callout, {backgroundColor: wash}]}>
       <Glyph name={icon ?? icons[tone]} tone={tone} />

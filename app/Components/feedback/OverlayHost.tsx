@@ -22,8 +22,14 @@ export function OverlayHost({children}: Props): ReactElement {
   const toastsShown = useRef(0);
   const settleQuestion = useRef<(agreed: boolean) => void>(null);
 
-  const overlays = useMemo<Overlays>(
-    () => ({
+  const overlays = useMemo<Overlays>(() => {
+    function answer(agreed: boolean): void {
+      settleQuestion.current?.(agreed);
+      settleQuestion.current = null;
+      setDialog(undefined);
+    }
+
+    return {
       toast: (text, action) =>
         setToast(
           <Toast
@@ -38,23 +44,19 @@ export function OverlayHost({children}: Props): ReactElement {
           settleQuestion.current?.(false);
           settleQuestion.current = resolve;
           Keyboard.dismiss();
-          setDialog(
-            <ConfirmDialog
-              question={question}
-              onAnswer={agreed => {
-                setDialog(undefined);
-                resolve(agreed);
-              }}
-            />,
-          );
+          setDialog(<ConfirmDialog question={question} onAnswer={answer} />);
         }),
+      dismissQuestion: () => {
+        if (!settleQuestion.current) return false;
+        answer(false);
+        return true;
+      },
       claim: outletId => {
         setOutletIds(ids => [outletId, ...ids]);
         return () => setOutletIds(ids => ids.filter(id => id !== outletId));
       },
-    }),
-    [],
-  );
+    };
+  }, []);
 
   const [outletId] = outletIds;
   const content = (

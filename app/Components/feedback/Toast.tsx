@@ -7,6 +7,7 @@ import {Typography} from '../display/Typography';
 import {usePalette} from '../theme/palette';
 import {radius, space, TARGET} from '../theme/tokens';
 import {useEntrance} from '../theme/useEntrance';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -21,6 +22,7 @@ export function Toast({text, action, onDismiss}: Props): ReactElement {
   const palette = usePalette();
   const top = useSafeAreaInsets().top + BELOW_HEADER;
   const entrance = useEntrance(-space.sm);
+  useAnnouncement(text);
 
   useEffect(() => {
     const timer = setTimeout(onDismiss, action ? 8_000 : 4_500);

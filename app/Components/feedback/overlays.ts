@@ -12,6 +12,8 @@ export interface Question {
 
 export interface Overlays {
   confirm: (question: Question) => Promise<boolean>;
+  /** Answers the open question with no. False if none was open. */
+  dismissQuestion: () => boolean;
   toast: (text: string, action?: Action) => void;
   /** Moves the overlays to an outlet, until the returned function is called. */
   claim: (outletId: string) => () => void;

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Typography} from '../display/Typography';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 import {space} from '../theme/tokens';
 
 interface Props {
@@ -23,6 +24,7 @@ export function FieldFrame({
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(error);
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       {!!label && (
@@ -39,13 +41,11 @@ export function FieldFrame({
       )}
       {children}
       {!!error && (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          tone="danger">
-          {error}
-        </Typography>
+        <View aria-live="polite">
+          <Typography role="alert" variant="label" tone="danger">
+            {error}
+          </Typography>
+        </View>
       )}
       {!error && !!hint && (
         <Typography variant="caption" tone="muted">

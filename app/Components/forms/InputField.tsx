@@ -1,10 +1,11 @@
-import {useState, type ReactElement} from 'react';
-import {StyleSheet, View, type TextInputProps} from 'react-native';
+import {useContext, useEffect, useState, type ReactElement} from 'react';
+import {Keyboard, StyleSheet, View, type TextInputProps} from 'react-native';
 import type {Action} from '../controls/Action';
 import {BareInput} from '../controls/BareInput';
 import {HeaderAction} from '../controls/HeaderAction';
 import type {GlyphName} from '../display/Glyph';
 import {Typography} from '../display/Typography';
+import {RevealContext} from '../layout/ScrollBody';
 import {space} from '../theme/tokens';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
@@ -40,7 +41,18 @@ export function InputField({
   ...input
 }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
-  const {label, hint, error} = field.frame;
+  const scrollTo = useContext(RevealContext);
+  const {ref, label, hint, error} = field.frame;
+
+  // iOS scrolls only a single-line input clear of the keyboard.
+  useEffect(() => {
+    if (!focused || !input.multiline) return;
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      if (ref.current) scrollTo?.(ref.current);
+    });
+    return () => shown.remove();
+  }, [focused, input.multiline, ref, scrollTo]);
+
   return (
     <FieldFrame {...field.frame}>
       <FieldBox

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {OverlayOutlet} from '../feedback/OverlayOutlet';
+import {useOverlays} from '../feedback/overlays';
 import {useMayDiscard, type Draft} from '../forms/useMayDiscard';
 import {usePalette} from '../theme/palette';
 import {space} from '../theme/tokens';
@@ -38,10 +39,16 @@ export function Sheet({
   const {scrim} = usePalette();
   const {top} = useSafeAreaInsets();
   const mayDiscard = useMayDiscard();
+  const {dismissQuestion} = useOverlays();
   if (!visible) return null;
 
   async function close(): Promise<void> {
     if (!form || (await mayDiscard(form))) onClose();
+  }
+
+  // Inside a modal, Android's back button reaches no other handler.
+  async function goBack(): Promise<void> {
+    if (!dismissQuestion()) await close();
   }
 
   return (
@@ -50,7 +57,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={close}>
+      onRequestClose={goBack}>
       <View style={[styles.fill, {backgroundColor: scrim}]}>
         <KeyboardSafe>
           <Pressable

@@ -22,10 +22,17 @@ export function useEntrance(
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
-    void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
-      reduced ? progress.setValue(1) : entrance.start(),
-    );
-    return () => entrance.stop();
+    // The answer comes later, and animating a view that has gone throws.
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then(reduced => {
+      if (!mounted) return;
+      if (reduced) progress.setValue(1);
+      else entrance.start();
+    });
+    return () => {
+      mounted = false;
+      entrance.stop();
+    };
   }, [progress, delay]);
 
   const translateY = progress.interpolate({

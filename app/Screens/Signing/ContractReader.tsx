@@ -37,15 +37,13 @@ export function ContractReader({lease, accept, refuse}: Props): ReactElement {
       scroll={false}
       footer={
         <>
-          <Typography
-            aria-live="polite"
-            variant="caption"
-            tone="muted"
-            centered>
-            {online
-              ? t(read ? 'signing.readToEnd' : 'signing.scrollToEnd')
-              : t('signing.offline')}
-          </Typography>
+          <View aria-live="polite">
+            <Typography variant="caption" tone="muted" centered>
+              {online
+                ? t(read ? 'signing.readToEnd' : 'signing.scrollToEnd')
+                : t('signing.offline')}
+            </Typography>
+          </View>
           <Row gap="sm" align="stretch">
             <ActionButton {...refuse} variant="danger" disabled={!online} />
             <ActionButton
