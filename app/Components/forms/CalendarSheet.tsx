@@ -19,6 +19,9 @@ const locales = {en: 'en-GB', vi: 'vi'};
 registerTranslation(locales.en, enGB);
 registerTranslation(locales.vi, calendar);
 
+// From the library's 1800, the list of years is too long to open at this one.
+const FIRST_YEAR = 2000;
+
 /** The calendar's days are Dates in the phone's own zone. */
 function dayOf(local: Date): IsoDate {
   return new Date(local.getTime() - local.getTimezoneOffset() * MINUTE)
@@ -43,12 +46,13 @@ export function CalendarSheet({
   }
 
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <Sheet visible scroll={false} title={title} onClose={onClose}>
       <View style={styles.month}>
         <Calendar
           mode="single"
           locale={locale}
           date={initial}
+          startYear={Math.min(FIRST_YEAR, initial?.getFullYear() ?? FIRST_YEAR)}
           startWeekOnMonday
           onChange={pick}
         />
@@ -59,5 +63,5 @@ export function CalendarSheet({
 
 const styles = StyleSheet.create({
   // The calendar fills what it is given: this is a month of six weeks.
-  month: {height: 436, marginHorizontal: -space.md},
+  month: {height: 436, flexShrink: 1, margin: space.xs},
 });
