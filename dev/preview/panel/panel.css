@@ -1,27 +1,38 @@
-body {
-  display: flex;
-  justify-content: center;
-  align-items: center;
+html {
+  display: grid;
+  place-items: center;
   height: 100dvh;
-  margin: 0;
   overflow: hidden;
   background: #e4e5f3;
 }
 
-#phone {
-  display: flex;
-  flex: none;
+/* The body is the phone's frame: sheets are added to it, and the transform keeps them inside. */
+body {
   width: 390px;
   height: min(844px, 100dvh - 40px);
-  overflow: hidden;
+  margin: 0 580px 0 0;
   border: 10px solid #1b1b2f;
-  border-radius: 36px;
+  border-radius: 24px;
+  transform: translateZ(0);
+
+  & > div,
+  & > div > div {
+    overflow: hidden;
+    border-radius: var(--corner, 14px);
+  }
+}
+
+#phone {
+  display: flex;
+  height: 100%;
   background: #fff;
 }
 
 #panel {
+  position: absolute;
+  left: calc(100% + 40px);
+  top: 0;
   width: 540px;
-  margin-left: 40px;
   max-height: calc(100dvh - 40px);
   overflow: auto;
   font:
@@ -66,11 +77,12 @@ body {
 
 /* A phone-sized window shows the app alone. */
 @media (width < 600px) {
-  #phone {
-    width: 100%;
+  body {
+    --corner: 0;
+    width: 100vw;
     height: 100dvh;
+    margin: 0;
     border: 0;
-    border-radius: 0;
   }
 
   #panel {
