@@ -14,7 +14,7 @@ export const brands: typeof en = {
     name: 'Tên thương hiệu',
     logoUrl: 'Logo',
     categoryIds: 'Ngành hàng',
-    description: 'Giới thiệu gian hàng',
+    description: 'Giới thiệu cửa hàng',
     hours: 'Giờ mở cửa',
   },
   centerHours: 'Theo giờ trung tâm',
@@ -32,7 +32,7 @@ export const brands: typeof en = {
     proposed: 'Đề xuất',
     approve: 'Duyệt',
     approveQuestion: 'Duyệt {{name}}?',
-    approveHint: 'Các gian hàng đã liên kết sẽ hiển thị ngay thông tin này.',
+    approveHint: 'Các cửa hàng đã liên kết sẽ hiển thị ngay thông tin này.',
     approved: 'Đã duyệt thương hiệu',
     reject: 'Từ chối',
     rejectTitle: 'Từ chối thay đổi này',
@@ -40,11 +40,11 @@ export const brands: typeof en = {
     readAgain: 'Tôi đã xem lại',
   },
   stores: {
-    title: 'Gian hàng',
-    hint: 'Gian hàng được liên kết sẽ mang thông tin của thương hiệu này sau khi duyệt.',
-    noneLinked: 'Ban quản lý chưa liên kết gian hàng nào với thương hiệu này.',
+    title: 'Cửa hàng',
+    hint: 'Cửa hàng được liên kết sẽ mang thông tin của thương hiệu này sau khi duyệt.',
+    noneLinked: 'Ban quản lý chưa liên kết cửa hàng nào với thương hiệu này.',
     noneToLink:
-      'Khách thuê này chưa có gian hàng tại trung tâm của bạn. Hãy gán gian hàng trong danh bạ.',
+      'Khách thuê này chưa có cửa hàng tại trung tâm của bạn. Hãy gán cửa hàng trong danh bạ.',
   },
   promotions: {
     title: 'Khuyến mãi',

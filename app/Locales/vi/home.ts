@@ -29,7 +29,7 @@ export const home: typeof en = {
     Brands: 'Thương hiệu',
     BrandReview: 'Duyệt thương hiệu',
     Promotions: 'Chương trình khuyến mãi',
-    ManageDirectory: 'Quản lý trung tâm, cửa hàng',
+    ManageDirectory: 'Quản lý danh bạ',
     Tenants: 'Khách thuê',
     Accounts: 'Tài khoản',
     OperatorDetails: 'Thông tin đơn vị vận hành',

@@ -16,7 +16,7 @@ export const leases: typeof en = {
   terms: {
     tenantId: 'Khách thuê',
     centerId: 'Trung tâm',
-    unitCode: 'Gian hàng',
+    unitCode: 'Mặt bằng',
     startDate: 'Ngày bắt đầu',
     endDate: 'Ngày kết thúc',
     areaM2: 'Diện tích',
@@ -162,7 +162,7 @@ export const leases: typeof en = {
     wrong_lease_status:
       'Hợp đồng đã chuyển sang trạng thái khác nên không thể thực hiện. Vui lòng tải lại.',
     unit_already_leased:
-      'Gian hàng đã có hợp đồng khác đang chờ ký hoặc đã ký trong thời gian này. Hãy đổi gian hàng hoặc thời hạn.',
+      'Mặt bằng đã có hợp đồng khác đang chờ ký hoặc đã ký trong thời gian này. Hãy đổi mặt bằng hoặc thời hạn.',
     lease_tenant_fixed:
       'Không thể đổi khách thuê của hợp đồng đã từng gửi ký. Hãy soạn hợp đồng mới.',
     operator_details_missing:

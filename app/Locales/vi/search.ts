@@ -45,7 +45,7 @@ export const search: typeof en = {
   none: {
     title: 'Không tìm thấy “{{text}}”',
     filtered: 'Không có kết quả khớp với bộ lọc',
-    hint: 'Hãy thử gõ ngắn hơn, hoặc tìm theo ngành hàng hay mã gian hàng.',
+    hint: 'Hãy thử gõ ngắn hơn, hoặc tìm theo ngành hàng hay mã mặt bằng.',
     filteredHint: 'Hãy thử bỏ bộ lọc để xem thêm kết quả.',
     here: 'Không tìm thấy tại {{center}}',
     filteredHere: '{{center}} không có kết quả khớp với bộ lọc',
@@ -96,7 +96,7 @@ export const search: typeof en = {
   },
   detail: {
     location: 'Vị trí',
-    unit: 'Gian {{code}}',
+    unit: 'Mặt bằng {{code}}',
     editCenter: 'Sửa trung tâm',
     editStore: 'Sửa cửa hàng',
   },

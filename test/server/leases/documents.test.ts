@@ -70,7 +70,7 @@ test('the contract states the terms in both languages, in figures and words', as
     'Công ty Cổ phần Sen Hồng',
     mall.tenant.legalName,
     mall.tenant.taxCode,
-    `gian hàng ${lease.unitCode} tại ${mall.center.name}`,
+    `mặt bằng ${lease.unitCode} tại ${mall.center.name}`,
     '32,05 m²',
     'từ ngày 01/03/2027 đến hết ngày 28/02/2029',
     '14.424.103 VND (bằng chữ: Mười bốn triệu bốn trăm hai mươi bốn nghìn một trăm lẻ ba đồng)',

@@ -21,7 +21,7 @@ function premises({unitCode, center, areaM2}: ContractFacts): Article {
     title: {vi: 'Mặt bằng thuê', en: 'The premises'},
     paragraphs: [
       {
-        vi: `Bên A cho Bên B thuê gian hàng ${unitCode} tại ${center.name}, địa chỉ: ${center.address}.`,
+        vi: `Bên A cho Bên B thuê mặt bằng ${unitCode} tại ${center.name}, địa chỉ: ${center.address}.`,
         en: `Party A leases to Party B unit ${unitCode} at ${center.name}, ${center.address}.`,
       },
       {
