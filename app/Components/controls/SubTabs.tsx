@@ -1,7 +1,6 @@
 import {formatCount} from '@sanh/common/rules/format';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {StatusChip} from '../display/StatusChip';
 import {Typography} from '../display/Typography';
 import {usePalette} from '../theme/palette';
 import {radius, space, TARGET} from '../theme/tokens';
@@ -42,8 +41,13 @@ export function SubTabs<Value extends string>({
               {label}
             </Typography>
             {count > 0 && (
-              <View>
-                <StatusChip label={formatCount(count)} tone="primary" />
+              <View style={[styles.count, {backgroundColor: palette.primary}]}>
+                <Typography
+                  variant="micro"
+                  centered
+                  style={{color: palette.onPrimary}}>
+                  {formatCount(count)}
+                </Typography>
               </View>
             )}
           </View>
@@ -61,9 +65,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.sm,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.sm,
   },
-  label: {flexShrink: 1, fontSize: 14},
+  label: {flexShrink: 1, fontSize: 13},
+  count: {minWidth: 18, paddingHorizontal: space.xs, borderRadius: radius.pill},
 });

@@ -60,8 +60,8 @@ export const Browse = memo(function Browse(props: LandingProps): ReactElement {
           </Section>
         </View>
       }
-      // Cards drawn ahead of need would hold up the first keystrokes.
-      initialNumToRender={3}
+      // Enough to overflow a tall phone; more would hold up the first keystrokes.
+      initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
