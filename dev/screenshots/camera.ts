@@ -7,6 +7,8 @@ import {foreground} from './steps';
 const QUIET_MS = 350;
 /** Lists load more as they grow, so a picture has to end somewhere. */
 const TALLEST = 2000;
+/** A calendar scrolls on for years, and needs no more room. */
+const ENDLESS = 10_000;
 
 /** Gives a wait that ends once nothing is loading and the page has stopped changing. */
 export function watchForCalm(page: Page): () => Promise<unknown> {
@@ -45,7 +47,10 @@ export async function photograph(
   const {width, height} = smallPhone.viewport;
   await page.setViewportSize({
     width,
-    height: Math.min(height + Math.max(0, ...hidden), TALLEST),
+    height: Math.min(
+      height + Math.max(0, ...hidden.filter(length => length < ENDLESS)),
+      TALLEST,
+    ),
   });
   await calm();
   await page.screenshot({path});
