@@ -64,8 +64,8 @@ export const accounts: typeof en = {
     wrong_credentials: 'Email hoặc mật khẩu không đúng',
     account_locked:
       'Nhập sai quá nhiều lần. Tài khoản tạm khóa đến {{lockedUntil}}.',
-    wrong_code: 'Mã xác thực không đúng.',
-    code_expired: 'Mã xác thực đã hết hạn. Vui lòng lấy mã mới.',
+    wrong_code: 'Mã OTP không đúng.',
+    code_expired: 'Mã OTP đã hết hạn. Vui lòng lấy mã mới.',
     code_already_used: 'Mã này vừa được sử dụng. Vui lòng chờ mã tiếp theo.',
     wrong_password: 'Mật khẩu hiện tại không đúng.',
     enrolment_required:

@@ -33,7 +33,7 @@ export const leases: typeof en = {
   },
   list: {
     add: 'Hợp đồng mới',
-    search: 'Khách thuê, gian, số hợp đồng',
+    search: 'Khách thuê, mặt bằng, số HĐ',
     status: 'Trạng thái',
     history: 'Lịch sử',
     none: 'Chưa có hợp đồng nào',
@@ -82,7 +82,7 @@ export const leases: typeof en = {
     explanation:
       'Sau khi gửi, điều khoản và tài liệu sẽ được chốt. Muốn sửa, bạn phải thu hồi hợp đồng.',
     tenant: 'Người ký của bên thuê (ký trước)',
-    executive: 'Lãnh đạo ký duyệt (ký sau)',
+    executive: 'Ban điều hành ký duyệt (ký sau)',
     noSigners:
       'Khách thuê này chưa có người dùng. Hãy gửi lời mời trong mục Tài khoản.',
     done: 'Đã gửi ký',
@@ -103,7 +103,7 @@ export const leases: typeof en = {
   paper: {
     title: 'Ghi nhận hợp đồng ký giấy',
     explanation:
-      'Hợp đồng có hiệu lực trên Sảnh sau khi lãnh đạo đối chiếu bản quét với các điều khoản.',
+      'Hợp đồng có hiệu lực trên Sảnh sau khi ban điều hành đối chiếu bản quét với các điều khoản.',
     scan: 'Bản quét có chữ ký của hai bên',
     choose: 'Chọn tệp PDF',
     signedOn: 'Ngày ký',
@@ -166,12 +166,12 @@ export const leases: typeof en = {
     lease_tenant_fixed:
       'Không thể đổi khách thuê của hợp đồng đã từng gửi ký. Hãy soạn hợp đồng mới.',
     operator_details_missing:
-      'Hợp đồng cần thông tin pháp lý của đơn vị vận hành. Hãy đề nghị ban lãnh đạo nhập trước.',
+      'Hợp đồng cần thông tin pháp lý của đơn vị vận hành. Hãy đề nghị ban điều hành nhập trước.',
     contract_unprintable:
       'Hợp đồng không in được ký tự {{detail}}. Hãy sửa tên hoặc địa chỉ đó trước.',
     not_the_signer: 'Hợp đồng này được chỉ định cho người khác ký.',
     not_your_turn:
-      'Chưa đến lượt bạn ký. Bên thuê ký trước, sau đó ban lãnh đạo ký duyệt.',
+      'Chưa đến lượt bạn ký. Bên thuê ký trước, sau đó ban điều hành ký duyệt.',
     signing_blocked:
       'Việc ký đã bị khóa do nhập sai mã ba lần. Hãy liên hệ ban quản lý để được mở khóa.',
     cannot_unblock_self:

@@ -32,7 +32,7 @@ export const search: typeof en = {
     message: 'Mục này đã được gỡ. Hãy quay lại để tìm tiếp.',
   },
   filters: {
-    allCenters: 'Mọi trung tâm',
+    allCenters: 'Tất cả trung tâm',
     floor: 'Tầng',
     allFloors: 'Mọi tầng',
     category: 'Ngành hàng',

@@ -48,8 +48,8 @@ export const signing: typeof en = {
   paper: {
     start: 'Đối chiếu và xác nhận',
     signedOn: 'Đã ký trên giấy ngày {{date}}',
-    awaiting: 'Chờ lãnh đạo xác nhận',
-    confirmed: 'Lãnh đạo đã xác nhận',
+    awaiting: 'Chờ ban điều hành xác nhận',
+    confirmed: 'Ban điều hành đã xác nhận',
     question: 'Xác nhận hợp đồng ký giấy này?',
     explanation:
       'Bạn xác nhận bản quét có đủ chữ ký của hai bên và khớp với các điều khoản chính. Hợp đồng sẽ có hiệu lực.',

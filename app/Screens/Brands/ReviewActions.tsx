@@ -48,7 +48,7 @@ export function ReviewActions({brand}: Props): ReactElement {
       {revision === brand.revision ? (
         <Row>
           <ActionButton
-            variant="secondary"
+            variant="danger"
             label={t('brands.review.reject')}
             disabled={!online}
             onPress={() => setRejecting(true)}

@@ -25,7 +25,7 @@ export function TenantFacts({tenant}: Props): ReactElement {
   const shown = {...tenant, phone: tenant.phone && formatPhone(tenant.phone)};
   return (
     <Panel>
-      <Typography selectable role="heading" variant="heading">
+      <Typography selectable role="heading" variant="title">
         {tenant.legalName}
       </Typography>
       {facts.map(

@@ -135,7 +135,7 @@ export async function tell(
   const number = contractNumber(tx, lease);
   const place = `${lease.unitCode}, ${center.name}`;
   const text = {
-    vi: {...vi, body: `Hợp đồng ${number} (gian ${place}) ${vi.body}`},
+    vi: {...vi, body: `Hợp đồng ${number} (mặt bằng ${place}) ${vi.body}`},
     en: {...en, body: `Lease ${number} (unit ${place}) ${en.body}`},
   };
   await notify(tx, audiences, {

@@ -74,6 +74,7 @@ export function CenterForm({center, onSaved}: Props): ReactElement {
         name="address"
         label={t('directory.center.address')}
         icon="map-marker-outline"
+        multiline
       />
       {(['lat', 'lng'] as const).map(name => (
         <ParsedField

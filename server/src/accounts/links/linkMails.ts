@@ -74,7 +74,7 @@ export function noResetMail(user: UserRow): Mail {
   return letter(user, wordings.reset[user.language].subject, [
     {
       vi: 'Bạn nhận mã OTP qua email nên không thể đặt lại mật khẩu cũng qua email. Vui lòng liên hệ ban quản lý để nhận lời mời mới.',
-      en: 'Your one-time codes come by e-mail, so your password cannot be reset by e-mail too. Ask management for a new invitation.',
+      en: 'Your one-time codes come by email, so your password cannot be reset by email too. Ask management for a new invitation.',
     }[user.language],
   ]);
 }

@@ -8,7 +8,7 @@ import {Sheets} from './Sheets';
 const methodNames: Record<CodeMethod, string> = {
   totp: 'Ứng dụng xác thực / Authenticator app (TOTP)',
   sms: 'Tin nhắn / Text message (SMS)',
-  email: 'Thư điện tử / E-mail',
+  email: 'Thư điện tử / Email',
 };
 
 const SMALL = {size: 8.5};
@@ -39,7 +39,7 @@ function linesOf(signature: SignatureRow): Line[] {
   return [
     ['Họ tên đã nhập / Typed name', signature.typedName],
     ['Tài khoản / Account', signature.signerName],
-    ['Thư điện tử / E-mail', signature.signerEmail],
+    ['Thư điện tử / Email', signature.signerEmail],
     [
       'Mã OTP qua / Code method',
       signature.codeMethod && methodNames[signature.codeMethod],
