@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {text} from 'node:stream/consumers';
 import type {Environment} from '@sanh/server/platform/settings';
+import manifest from '../package.json' with {type: 'json'};
 
 export interface ServerProcess {
   url: string;
@@ -19,7 +20,8 @@ export function buildServer(): void {
 export async function startServerProcess(
   settings: Environment,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(manifest.scripts.start, {
+    shell: true,
     env: {...process.env, PORT: '0', ...settings, LOG_LEVEL: 'info'},
   });
   const complaints = text(child.stderr);
