@@ -9,22 +9,28 @@ import {
 } from '@sanh/common/requests/models';
 import {REOPEN_WINDOW} from '@sanh/common/requests/status';
 import {later} from '@sanh/common/rules/dates';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {tenants, users} from '../accounts/tables';
 import {centers} from '../directory/tables';
 import type {Context, UserContext} from '../platform/context';
+import {prepared, type Database} from '../platform/database/connection';
 import {firstInScope} from '../platform/database/firstInScope';
-import {narrow, only, readPage, type Window} from '../platform/database/paging';
-import {found} from '../platform/errors';
+import {narrow, readPage} from '../platform/database/paging';
 import type {FileGuard} from '../platform/files/downloadFile';
+import {canSee, foundInScope} from '../platform/scope';
 import {auditLog} from '../platform/tables';
 import {isOpen, requests} from './tables';
 
-async function selectRequests(
-  {db, viewer}: UserContext,
-  window: Window,
-): Promise<RequestSummary[]> {
-  const rows = await db
+interface NamedRequest extends Pick<
+  RequestSummary,
+  'tenantName' | 'centerName' | 'assigneeName'
+> {
+  request: typeof requests.$inferSelect;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builder types cannot be named.
+function selectRequests(db: Database) {
+  return db
     .select({
       request: requests,
       tenantName: tenants.legalName,
@@ -34,17 +40,33 @@ async function selectRequests(
     .from(requests)
     .innerJoin(tenants, eq(tenants.id, requests.tenantId))
     .innerJoin(centers, eq(centers.id, requests.centerId))
-    .leftJoin(users, eq(users.id, requests.assigneeId))
-    .where(firstInScope(viewer, requests, window))
-    .orderBy(...window.order)
-    .limit(window.limit);
-  return rows.map(({request, ...names}) => ({
+    .leftJoin(users, eq(users.id, requests.assigneeId));
+}
+
+const requestById = prepared(db =>
+  selectRequests(db)
+    .where(eq(requests.id, sql.placeholder('id')))
+    .prepare('request_by_id'),
+);
+
+const timelineById = prepared(db =>
+  db
+    .select({entry: auditLog, byName: users.displayName})
+    .from(auditLog)
+    .innerJoin(users, eq(users.id, auditLog.userId))
+    .where(eq(auditLog.entityId, sql.placeholder('id')))
+    .orderBy(auditLog.at, auditLog.id)
+    .prepare('request_timeline'),
+);
+
+function presentRequest({request, ...names}: NamedRequest): RequestSummary {
+  return {
     ...request,
     ...names,
     threadId: request.id,
     createdAt: request.createdAt.toISOString(),
     updatedAt: request.updatedAt.toISOString(),
-  }));
+  };
 }
 
 export function listRequests(
@@ -59,7 +81,13 @@ export function listRequests(
   ];
   return readPage(page, {
     by: [requests.createdAt, requests.id],
-    select: window => selectRequests(ctx, narrow(window, ...filters)),
+    async select(window) {
+      const rows = await selectRequests(ctx.db)
+        .where(firstInScope(ctx.viewer, requests, narrow(window, ...filters)))
+        .orderBy(...window.order)
+        .limit(window.limit);
+      return rows.map(presentRequest);
+    },
     keyOf: request => [request.createdAt, request.id],
   });
 }
@@ -68,12 +96,7 @@ async function readTimeline(
   {db}: Context,
   id: string,
 ): Promise<RequestEvent[]> {
-  const rows = await db
-    .select({entry: auditLog, byName: users.displayName})
-    .from(auditLog)
-    .innerJoin(users, eq(users.id, auditLog.userId))
-    .where(eq(auditLog.entityId, id))
-    .orderBy(auditLog.at, auditLog.id);
+  const rows = await timelineById(db).execute({id});
   return rows.map(({entry: {action, at, details}, byName}) =>
     requestEvent.parse({
       ...details,
@@ -88,7 +111,8 @@ export async function getRequest(
   ctx: UserContext,
   {id}: {id: string},
 ): Promise<TenantRequest> {
-  const request = found(await selectRequests(ctx, only(eq(requests.id, id))));
+  const rows = await requestById(ctx.db).execute({id});
+  const request = foundInScope(ctx, rows.map(presentRequest));
   const deadline = later(new Date(request.updatedAt), REOPEN_WINDOW);
   const mayReopen =
     request.status === 'resolved' && ctx.clock.now() <= deadline;
@@ -99,5 +123,7 @@ export async function getRequest(
   };
 }
 
-export const maySeePhoto: FileGuard = async (ctx, {ownerId}) =>
-  (await selectRequests(ctx, only(eq(requests.id, ownerId)))).length > 0;
+export const maySeePhoto: FileGuard = async ({db, viewer}, {ownerId}) => {
+  const rows = await requestById(db).execute({id: ownerId});
+  return rows.some(({request}) => canSee(viewer, request));
+};
