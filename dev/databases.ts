@@ -33,10 +33,11 @@ export function ensureDatabase(url: string): Promise<void> {
       'select from pg_database where datname = $1',
       [database],
     );
-    if (!rowCount)
+    if (!rowCount) {
       await pool.query(
         `create database ${escapeIdentifier(database)} template template0 encoding 'UTF8'`,
       );
+    }
   });
 }
 

@@ -22,10 +22,11 @@ function findChromium(): string {
       ),
     );
   const found = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  if (!found)
+  if (!found) {
     throw new Error(
       'Chromium is not on PATH: install it, or set CHROMIUM_PATH.',
     );
+  }
   return found;
 }
 

@@ -6,8 +6,9 @@ export class SmsCatcher implements SmsSender {
   failing = false;
 
   send({to, text}: Sms): Promise<void> {
-    if (this.failing)
+    if (this.failing) {
       return Promise.reject(new Error('The SMS gateway is down'));
+    }
     this.caught.push({to, text});
     return Promise.resolve();
   }

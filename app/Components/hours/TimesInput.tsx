@@ -31,8 +31,9 @@ export function TimesInput({
 
   function leave(end: keyof Times): void {
     const time = parseTime(times[end]);
-    if (time.ok && time.value !== times[end])
+    if (time.ok && time.value !== times[end]) {
       onChange({...times, [end]: time.value});
+    }
     setFocused(undefined);
   }
 

@@ -17,15 +17,17 @@ export function BrandFact({copy, field}: Props): ReactElement {
   const format = useFormat();
   const categories = useCategories();
 
-  if (field === 'hours')
+  if (field === 'hours') {
     return (
       <WeeklyHoursTable
         hours={copy.hours}
         emptyLabel={t('brands.centerHours')}
       />
     );
-  if (field === 'logoUrl' && copy.logoUrl)
+  }
+  if (field === 'logoUrl' && copy.logoUrl) {
     return <BrandLogo url={copy.logoUrl} size={72} />;
+  }
 
   const text =
     field === 'categoryIds'

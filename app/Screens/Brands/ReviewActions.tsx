@@ -36,11 +36,12 @@ export function ReviewActions({brand}: Props): ReactElement {
       message: t('brands.review.approveHint'),
       action: t('brands.review.approve'),
     });
-    if (agreed)
+    if (agreed) {
       await attempt(
         () => approveBrand({id, revision}).unwrap(),
         t('brands.review.approved'),
       );
+    }
   }
 
   return (

@@ -29,8 +29,9 @@ export function DeliveryNote({deliveryId, to}: Props): ReactElement {
     {pollingInterval: settled ? 0 : SECOND},
   );
   const status = currentData?.status ?? 'queued';
-  if (!settled && (status === 'sent' || status === 'failed'))
+  if (!settled && (status === 'sent' || status === 'failed')) {
     setSettledId(deliveryId);
+  }
 
   return (
     <Callout

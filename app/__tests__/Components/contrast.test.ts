@@ -52,5 +52,7 @@ describe.each(Object.entries({light, dark}))('the %s palette', (_, palette) => {
 });
 
 test('white is readable on every tile', () => {
-  expect(fainterThan(4.5, [brand.white], Object.values(tileColors))).toEqual([]);
+  expect(fainterThan(4.5, [brand.white], Object.values(tileColors))).toEqual(
+    [],
+  );
 });

@@ -86,8 +86,9 @@ export async function runJobs(
   while (!signal.aborted) {
     try {
       const workers = await startWorkers(ctx, jobs, daily);
-      if (await Promise.race([workers.promise, aborted]))
+      if (await Promise.race([workers.promise, aborted])) {
         return await workers.stop();
+      }
     } catch (err) {
       ctx.log.warn({err}, 'Cannot work on the job queue');
     }

@@ -108,8 +108,9 @@ test('a database that goes down in the middle of a job stops neither the server 
   await allowConnections(false);
   sending.end('421 Going down\r\n');
   await once(silentSmtp.close(), 'close');
-  for (let probe = 0; probe < 20; probe++)
+  for (let probe = 0; probe < 20; probe++) {
     expect(await health()).toBeGreaterThanOrEqual(500);
+  }
 
   await Promise.all([allowConnections(true), cluster.mail.restart()]);
   await expect.poll(health).toBe(200);

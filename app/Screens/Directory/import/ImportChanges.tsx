@@ -32,8 +32,9 @@ export function ImportChanges({
   ): ReactElement {
     const lines = tally.examples[outcome].slice(0, MOST_EXAMPLES[outcome]);
     const rest = tally[outcome] - lines.length;
-    if (rest > 0)
+    if (rest > 0) {
       lines.push(t('directory.import.more', {total: format.number(rest)}));
+    }
     return (
       <View>
         <FactRow

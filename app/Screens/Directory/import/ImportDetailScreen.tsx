@@ -40,8 +40,9 @@ export function ImportDetailScreen({
   if (
     query.currentData &&
     RUNNING_STATUSES.includes(query.currentData.status) !== running
-  )
+  ) {
     setRunning(!running);
+  }
 
   const chooseAgain = {
     label: t('directory.import.chooseAgain'),

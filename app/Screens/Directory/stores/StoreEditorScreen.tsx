@@ -20,12 +20,13 @@ export function StoreEditorScreen({
   const [addingFloor, setAddingFloor] = useState(false);
 
   function editor(center: Center): ReactElement {
-    if (id)
+    if (id) {
       return (
         <Loaded query={query}>
           {store => <StoreForm center={center} store={store} />}
         </Loaded>
       );
+    }
     if (center.floors.length > 0) return <StoreForm center={center} />;
     return (
       <EmptyState

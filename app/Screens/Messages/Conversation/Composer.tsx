@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {HeaderAction} from '../../../Components/controls/HeaderAction';
 import {Callout} from '../../../Components/feedback/Callout';
 import {useCheckedForm} from '../../../Components/forms/useCheckedForm';
